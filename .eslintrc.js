@@ -1,0 +1,41 @@
+const OUTSIDE_SOURCE = ['**/dev/**', '**/test/**', '**/e2e/**', '**/bench/**', '**/native/**'];
+const INTERFACE_LAYERS = ['**/screens/**', '**/navigation/**', '**/components/**', '**/hooks/**'];
+const FRAMEWORKS = ['react', 'react-native', 'react-native-*', 'react-redux', '@reduxjs/*'];
+
+/** Returns an override that forbids `patterns` as imports in the non-test files under `directories`. */
+function restrictImports(directories, patterns) {
+  return {
+    files: directories.map(directory => `${directory}/**`),
+    excludedFiles: ['*.test.ts', '*.test.tsx', 'src/services/native/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [...OUTSIDE_SOURCE, ...patterns] }] },
+  };
+}
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', 'test-results/'],
+  rules: {
+    '@typescript-eslint/no-explicit-any': 'error',
+    'react/react-in-jsx-scope': 'off',
+    'react-native/no-color-literals': 'error',
+  },
+  overrides: [
+    restrictImports(['src'], []),
+    restrictImports(['src/components', 'src/hooks'], ['**/screens/**']),
+    restrictImports(['src/store', 'src/storage', 'src/services'], INTERFACE_LAYERS),
+    restrictImports(
+      ['src/domain'],
+      [...INTERFACE_LAYERS, ...FRAMEWORKS, '**/store/**', '**/storage/**', '**/services/**'],
+    ),
+    {
+      files: ['src/**'],
+      rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'] },
+    },
+    {
+      files: ['*.mjs', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      env: { node: true, es2022: true },
+    },
+  ],
+};

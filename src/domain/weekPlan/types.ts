@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { localDateSchema, timestampSchema } from '../common/dates';
+import { macrosSchema } from '../common/macros';
+import { recipeSchema } from '../meals/types';
+
+/** A plan's own copy of a recipe. `mealId` names the meal that it was copied from. */
+const plannedRecipeSchema = recipeSchema.extend({ mealId: z.string() });
+export type PlannedRecipe = z.infer<typeof plannedRecipeSchema>;
+
+const plannedMealSchema = z.object({
+  id: z.string(),
+  dayIndex: z.int().min(0).max(6),
+  slot: z.int().nonnegative(),
+  /** A key of `WeekPlan.recipes`. */
+  recipeId: z.string(),
+  servings: z.number().positive(),
+  /** Null until the meal is ticked. */
+  eatenAt: timestampSchema.nullable(),
+});
+export type PlannedMeal = z.infer<typeof plannedMealSchema>;
+
+const shoppingItemSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  qty: z.number().nonnegative(),
+  unit: z.string(),
+  aisle: z.string(),
+  /** The line's total, or null for an unpriced manual item. */
+  price: z.number().nonnegative().nullable(),
+  checked: z.boolean(),
+  manual: z.boolean(),
+});
+export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
+
+/** A step's order is its index in `WeekPlan.prep`. */
+const prepStepSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  minutes: z.number().nonnegative(),
+  done: z.boolean(),
+});
+export type PrepStep = z.infer<typeof prepStepSchema>;
+
+export const weekPlanSchema = z.object({
+  id: z.string(),
+  weekStart: localDateSchema,
+  importedAt: timestampSchema,
+  /** True once a plan with the same `weekStart` has been imported. */
+  isReplaced: z.boolean(),
+  /** The targets, currency and store at import time. Later changes do not affect this plan. */
+  targets: macrosSchema.extend({ id: z.string() }),
+  currency: z.string(),
+  storeName: z.string(),
+  /** The reply as it was pasted. */
+  rawJson: z.string(),
+  recipes: z.record(z.string(), plannedRecipeSchema),
+  meals: z.array(plannedMealSchema),
+  shopping: z.array(shoppingItemSchema),
+  prep: z.array(prepStepSchema),
+});
+export type WeekPlan = z.infer<typeof weekPlanSchema>;

@@ -3,13 +3,16 @@ import { localDateSchema, timestampSchema } from '../common/dates';
 import { macrosSchema } from '../common/macros';
 import { recipeSchema } from '../meals/types';
 
+const dayIndexSchema = z.int().min(0).max(6);
+
 /** A plan's own copy of a recipe. `mealId` names the meal that it was copied from. */
-const plannedRecipeSchema = recipeSchema.extend({ mealId: z.string() });
+export const plannedRecipeSchema = recipeSchema.extend({ mealId: z.string() });
 export type PlannedRecipe = z.infer<typeof plannedRecipeSchema>;
 
 const plannedMealSchema = z.object({
+  /** Unique within the plan. A swap keeps it. */
   id: z.string(),
-  dayIndex: z.int().min(0).max(6),
+  dayIndex: dayIndexSchema,
   slot: z.int().nonnegative(),
   /** A key of `WeekPlan.recipes`. */
   recipeId: z.string(),
@@ -29,6 +32,8 @@ const shoppingItemSchema = z.object({
   price: z.number().nonnegative().nullable(),
   checked: z.boolean(),
   manual: z.boolean(),
+  /** The parts of `qty` that swaps added, keyed by `PlannedMeal.id`. */
+  swapGrams: z.record(z.string(), z.number().nonnegative()).optional(),
 });
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
 
@@ -45,15 +50,18 @@ export const weekPlanSchema = z.object({
   id: z.string(),
   weekStart: localDateSchema,
   importedAt: timestampSchema,
-  /** True once a plan with the same `weekStart` has been imported. */
+  /** True once newer plans cover all of its days, as one with the same `weekStart` does. */
   isReplaced: z.boolean(),
+  /** The days that a newer plan covers. Their meals stay stored but are not shown or counted. */
+  supersededDayIndexes: z.array(dayIndexSchema),
   /** The targets, currency and store at import time. Later changes do not affect this plan. */
   targets: macrosSchema.extend({ id: z.string() }),
   currency: z.string(),
   storeName: z.string(),
-  /** The reply as it was pasted. */
+  /** The reply as it was pasted. Empty for a repeated week. */
   rawJson: z.string(),
   recipes: z.record(z.string(), plannedRecipeSchema),
+  /** Ordered by `dayIndex`, then `slot`. */
   meals: z.array(plannedMealSchema),
   shopping: z.array(shoppingItemSchema),
   prep: z.array(prepStepSchema),

@@ -1,0 +1,27 @@
+import { addDays, type LocalDate } from '../common/dates';
+import { isEaten, normalizeMeals, resolveMeals, type ResolvedMeal } from './plannedMeals';
+import type { PlannedRecipe, WeekPlan } from './types';
+
+/**
+ * Puts `recipe` in the unticked slots from `today` on that were copied from `previousMealId`.
+ * Returns `plan` itself if there are none.
+ */
+export function replaceRecipe(
+  plan: WeekPlan,
+  previousMealId: string,
+  recipe: PlannedRecipe,
+  today: LocalDate,
+): WeekPlan {
+  const meals = resolveMeals(plan);
+  const isAffected = (meal: ResolvedMeal) =>
+    meal.recipe.mealId === previousMealId &&
+    !isEaten(meal) &&
+    addDays(plan.weekStart, meal.dayIndex) >= today;
+  if (!meals.some(isAffected)) {
+    return plan;
+  }
+  return {
+    ...plan,
+    ...normalizeMeals(meals.map(meal => (isAffected(meal) ? { ...meal, recipe } : meal))),
+  };
+}

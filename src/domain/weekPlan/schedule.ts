@@ -1,0 +1,56 @@
+import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import type { WeekPlan } from './types';
+
+export type WeekPlanStatus = 'draft' | 'active' | 'archived';
+
+/** `upcoming` days can be edited but not ticked, `open` days both, and `locked` days neither. */
+export type DayAccess = 'upcoming' | 'open' | 'locked';
+
+export interface PlanDay {
+  plan: WeekPlan;
+  dayIndex: number;
+  date: LocalDate;
+}
+
+export const DAY_INDEXES = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => dayIndex);
+
+/** The number of days after a date on which its meals can still be changed. */
+export const EDIT_WINDOW_DAYS = 2;
+
+export function getWeekEnd(weekStart: LocalDate): LocalDate {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
+export function getWeekPlanStatus(plan: WeekPlan, today: LocalDate): WeekPlanStatus {
+  if (plan.isReplaced || today > getWeekEnd(plan.weekStart)) {
+    return 'archived';
+  }
+  return today < plan.weekStart ? 'draft' : 'active';
+}
+
+export function getDayAccess(date: LocalDate, today: LocalDate): DayAccess {
+  if (date > today) {
+    return 'upcoming';
+  }
+  return countDaysBetween(date, today) > EDIT_WINDOW_DAYS ? 'locked' : 'open';
+}
+
+/** Returns the days of `plan` that no newer plan covers. A date is effective in at most one plan. */
+export function listEffectiveDays(plan: WeekPlan): PlanDay[] {
+  return DAY_INDEXES.filter(
+    dayIndex => !plan.isReplaced && !plan.supersededDayIndexes.includes(dayIndex),
+  ).map(dayIndex => ({ plan, dayIndex, date: addDays(plan.weekStart, dayIndex) }));
+}
+
+/** Returns the effective days of all `plans`, in date order. */
+export function buildSchedule(plans: readonly WeekPlan[]): PlanDay[] {
+  return plans
+    .flatMap(listEffectiveDays)
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
+/** Returns `today` if no plan covers it, else the day after the last plan ends. */
+export function proposeWeekStart(schedule: readonly PlanDay[], today: LocalDate): LocalDate {
+  const lastDay = schedule.at(-1);
+  return lastDay && schedule.some(day => day.date === today) ? addDays(lastDay.date, 1) : today;
+}

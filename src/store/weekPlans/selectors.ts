@@ -1,0 +1,49 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { LocalDate } from '../../domain/common/dates';
+import { calculateAdherence } from '../../domain/weekPlan/adherence';
+import { findConflictingPlans } from '../../domain/weekPlan/overlaps';
+import { getRecipe, listDayMeals } from '../../domain/weekPlan/plannedMeals';
+import { buildSchedule, proposeWeekStart } from '../../domain/weekPlan/schedule';
+import type { WeekPlan } from '../../domain/weekPlan/types';
+import type { RootState } from '../rootReducer';
+import { selectToday } from '../today/todaySlice';
+
+export const selectRecentWeekPlans = createSelector(
+  [(state: RootState) => state.weekPlans.recent],
+  recent => Object.values(recent),
+);
+
+export const selectAllWeekPlans = createSelector(
+  [(state: RootState) => state.weekPlans.history, selectRecentWeekPlans],
+  (history, recentPlans) => [...Object.values(history), ...recentPlans],
+);
+
+export const selectWeekPlan = (state: RootState, weekPlanId: string): WeekPlan | undefined =>
+  state.weekPlans.recent[weekPlanId];
+
+/** The effective days of the recent plans, in date order. */
+export const selectSchedule = createSelector([selectRecentWeekPlans], buildSchedule);
+
+export const selectProposedWeekStart = createSelector(
+  [selectSchedule, selectToday],
+  proposeWeekStart,
+);
+
+/** The plans that would lose days to a plan starting on `weekStart`, earliest first. */
+export const selectConflictingWeekPlans = createSelector(
+  [selectAllWeekPlans, (_: RootState, weekStart: LocalDate) => weekStart],
+  findConflictingPlans,
+);
+
+/** From 0 to 1, or null if no meal of the last 7 days counts. */
+export const selectAdherence = createSelector([selectSchedule, selectToday], calculateAdherence);
+
+/** True if a slot of today or a later day was copied from `mealId`. */
+export function selectIsMealPlanned(state: RootState, mealId: string): boolean {
+  const today = selectToday(state);
+  return selectSchedule(state).some(
+    ({ plan, dayIndex, date }) =>
+      date >= today &&
+      listDayMeals(plan, dayIndex).some(meal => getRecipe(plan, meal).mealId === mealId),
+  );
+}

@@ -1,9 +1,14 @@
-import { createSlice } from '@reduxjs/toolkit';
-import type { WeighIn } from '../../domain/route/types';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { WeighInsByYear } from '../../domain/route/types';
 
-/** Keyed by `YYYY`, each year in date order. */
-export type WeighInsState = Record<string, WeighIn[]>;
+const initialState: WeighInsByYear = {};
 
-const initialState: WeighInsState = {};
+export const weighInsSlice = createSlice({
+  name: 'weighIns',
+  initialState,
+  reducers: {
+    weighInsUpdated: (_, action: PayloadAction<WeighInsByYear>) => action.payload,
+  },
+});
 
-export const weighInsSlice = createSlice({ name: 'weighIns', initialState, reducers: {} });
+export const { weighInsUpdated } = weighInsSlice.actions;

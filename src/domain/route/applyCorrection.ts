@@ -1,0 +1,111 @@
+import type { LocalDate } from '../common/dates';
+import { findAdjustment } from '../targets/findAdjustment';
+import { getAverageWeight } from '../weight/averages';
+import { hasReachedTarget } from './advancePhase';
+import { continuePhase, getRouteInput } from './changePhase';
+import { getCurrentPhase, isCutDue, replaceCurrentPhase } from './phases';
+import { createDirectPhase, createOpeningPhase, createTimedCut, extendToGoal } from './planRoute';
+import { reviewAfterWeighIn } from './reviewRoute';
+import type { Phase, RouteContext, RouteState, WeighInsByYear } from './types';
+
+interface CorrectionContext extends RouteContext {
+  /** The weigh-ins before the edit or deletion. */
+  previousWeighIns: WeighInsByYear;
+}
+
+/** True if `isJustified` held before the correction and no longer does. */
+function isInvalidated(
+  context: CorrectionContext,
+  isJustified: (weighIns: WeighInsByYear) => boolean,
+): boolean {
+  return isJustified(context.previousWeighIns) && !isJustified(context.weighIns);
+}
+
+/** Returns the 7-day average at `date` if the correction changed it. */
+function findCorrectedAverage(context: CorrectionContext, date: LocalDate): number | undefined {
+  const averageKg = getAverageWeight(context.weighIns, date);
+  return averageKg === getAverageWeight(context.previousWeighIns, date) ? undefined : averageKg;
+}
+
+/** Reactivates the last done phase if only the wrong weight ended it. */
+function reopenPhase(route: RouteState, context: CorrectionContext): RouteState {
+  const donePhases = route.phases.filter(phase => phase.status === 'done');
+  const phase = donePhases.at(-1);
+  const endDate = phase?.estEndDate;
+  if (!endDate || !isInvalidated(context, weighIns => hasReachedTarget(phase, weighIns, endDate))) {
+    return route;
+  }
+  const truncatedRoute = { ...route, phases: donePhases, isGoalCardVisible: false };
+  return continuePhase(truncatedRoute, phase, getRouteInput(route, context));
+}
+
+/** Removes the current phase's adjustments that only the wrong weight justified. */
+function revertAdjustments(route: RouteState, context: CorrectionContext): RouteState {
+  const phase = getCurrentPhase(route.phases);
+  const replaceAdjustments = (adjustments: Phase['adjustments']) =>
+    replaceCurrentPhase(route.phases, { ...phase, adjustments });
+  const keptAdjustments = phase.adjustments.filter(({ date, kcal }, index) => {
+    const earlierPhases = replaceAdjustments(phase.adjustments.slice(0, index));
+    return !isInvalidated(
+      context,
+      weighIns => findAdjustment(earlierPhases, weighIns, date)?.kcal === kcal,
+    );
+  });
+  return keptAdjustments.length === phase.adjustments.length
+    ? route
+    : { ...route, phases: replaceAdjustments(keptAdjustments) };
+}
+
+/** Plans `phase` again as it would have been planned had it started at `weightKg`. */
+function recreatePhase(route: RouteState, context: RouteContext, weightKg: number): Phase {
+  const phase = getCurrentPhase(route.phases);
+  const input = { ...context.profile, startDate: phase.startDate, weightKg };
+  const { type, targetWeightKg } = createOpeningPhase({ ...input, weightKg: phase.startWeightKg });
+  const isOpeningPhase =
+    phase === route.phases[0]
+      ? type === phase.type && targetWeightKg === phase.targetWeightKg
+      : phase.type === 'cut' &&
+        phase.maximumWeekCount === null &&
+        targetWeightKg === phase.targetWeightKg;
+  if (isOpeningPhase) {
+    return createOpeningPhase(input);
+  }
+  if (phase.type === 'maintain') {
+    return { ...phase, startWeightKg: weightKg };
+  }
+  const timedCut =
+    phase.type === 'cut' && phase.maximumWeekCount !== null
+      ? createTimedCut(input, phase.maximumWeekCount)
+      : null;
+  return timedCut ?? createDirectPhase(input);
+}
+
+function correctStartWeight(route: RouteState, context: CorrectionContext): RouteState {
+  const phase = getCurrentPhase(route.phases);
+  const weightKg = findCorrectedAverage(context, phase.startDate);
+  if (weightKg === undefined || isCutDue(route.phases)) {
+    return route;
+  }
+  const recreatedPhase = recreatePhase(route, context, weightKg);
+  const adjustments = recreatedPhase.type === phase.type ? phase.adjustments : [];
+  const phases = [
+    ...route.phases.filter(({ status }) => status === 'done'),
+    ...extendToGoal({ ...recreatedPhase, status: 'active', adjustments }, context.profile),
+  ];
+  return { ...route, phases };
+}
+
+function correctFormulaBasis(route: RouteState, context: CorrectionContext): RouteState {
+  const { date } = route.formulaBasis;
+  const weightKg = findCorrectedAverage(context, date);
+  return weightKg === undefined ? route : { ...route, formulaBasis: { date, weightKg } };
+}
+
+const CORRECTION_STEPS = [reopenPhase, revertAdjustments, correctStartWeight, correctFormulaBasis];
+
+/** Reverts what rested on an edited or deleted weigh-in, then reviews the corrected data. */
+export function applyCorrection(route: RouteState, context: CorrectionContext): RouteState {
+  const correctedRoute = CORRECTION_STEPS.reduce((result, step) => step(result, context), route);
+  const isChanged = correctedRoute !== route;
+  return reviewAfterWeighIn(correctedRoute, context, isChanged ? [{ kind: 'correction' }] : []);
+}

@@ -1,7 +1,9 @@
 import type { MealType } from '../src/domain/meals/types';
 import { createWeekPlan, type WeekPlanInput } from '../src/domain/weekPlan/createWeekPlan';
+import { getMealDate } from '../src/domain/weekPlan/mealEdits';
+import { getRecipe, listDayMeals } from '../src/domain/weekPlan/plannedMeals';
 import { DAY_INDEXES } from '../src/domain/weekPlan/schedule';
-import type { PlannedRecipe, WeekPlan } from '../src/domain/weekPlan/types';
+import type { PlannedMeal, PlannedRecipe, WeekPlan } from '../src/domain/weekPlan/types';
 
 /** The recipe's `mealId` is its name in kebab case. */
 export function buildPlannedRecipe(name: string, type: MealType, kcal: number): PlannedRecipe {
@@ -58,4 +60,23 @@ export function buildWeekPlan({
     ],
   });
   return { ...plan, ...overrides };
+}
+
+export function getPlannedMeal(plan: WeekPlan, dayIndex: number, slot: number): PlannedMeal {
+  return listDayMeals(plan, dayIndex)[slot]!;
+}
+
+/** Returns `plan` with the meals at `positions` ticked, whatever the date. */
+export function tickMeals(plan: WeekPlan, positions: [dayIndex: number, slot: number][]): WeekPlan {
+  const mealIds = positions.map(([dayIndex, slot]) => getPlannedMeal(plan, dayIndex, slot).id);
+  const meals = plan.meals.map(meal =>
+    mealIds.includes(meal.id)
+      ? { ...meal, eatenAt: `${getMealDate(plan, meal)}T12:00:00.000Z` }
+      : meal,
+  );
+  return { ...plan, meals };
+}
+
+export function listMealNames(plan: WeekPlan, dayIndex: number): string[] {
+  return listDayMeals(plan, dayIndex).map(meal => getRecipe(plan, meal).name);
 }

@@ -1,4 +1,5 @@
-import { addDays, type LocalDate } from '../common/dates';
+import type { LocalDate } from '../common/dates';
+import { getMealDate } from './mealEdits';
 import { isEaten, normalizeMeals, resolveMeals, type ResolvedMeal } from './plannedMeals';
 import type { PlannedRecipe, WeekPlan } from './types';
 
@@ -14,9 +15,7 @@ export function replaceRecipe(
 ): WeekPlan {
   const meals = resolveMeals(plan);
   const isAffected = (meal: ResolvedMeal) =>
-    meal.recipe.mealId === previousMealId &&
-    !isEaten(meal) &&
-    addDays(plan.weekStart, meal.dayIndex) >= today;
+    meal.recipe.mealId === previousMealId && !isEaten(meal) && getMealDate(plan, meal) >= today;
   if (!meals.some(isAffected)) {
     return plan;
   }

@@ -54,3 +54,14 @@ export function proposeWeekStart(schedule: readonly PlanDay[], today: LocalDate)
   const lastDay = schedule.at(-1);
   return lastDay && schedule.some(day => day.date === today) ? addDays(lastDay.date, 1) : today;
 }
+
+/** Returns the last planned date if it is today or tomorrow and the day after it has no plan. */
+export function findImminentPlanEnd(
+  schedule: readonly PlanDay[],
+  today: LocalDate,
+): LocalDate | undefined {
+  const isPlanned = (date: LocalDate) => schedule.some(day => day.date === date);
+  return isPlanned(today)
+    ? [today, addDays(today, 1)].find(date => !isPlanned(addDays(date, 1)))
+    : undefined;
+}

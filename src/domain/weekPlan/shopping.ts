@@ -7,20 +7,33 @@ import type { ShoppingItem } from './types';
 /** The fields that the user or the reply supplies. */
 export type ShoppingItemFields = Pick<ShoppingItem, 'name' | 'qty' | 'unit' | 'aisle' | 'price'>;
 
-const GRAM_UNIT = 'g';
+export const GRAM_UNIT = 'g';
 const GRAM_DECIMAL_COUNT = 2;
 
 function toMergeKey(text: string): string {
   return normalizeText(text).replace(/ /g, '');
 }
 
+function createItemId(items: readonly ShoppingItem[]): string {
+  const usedIds = items.map(item => item.id);
+  return createUnusedId('item', usedIds);
+}
+
 export function addManualItem(
   items: readonly ShoppingItem[],
   { name, qty, unit, aisle, price }: ShoppingItemFields,
 ): ShoppingItem[] {
-  const usedIds = items.map(item => item.id);
-  const id = createUnusedId('item', usedIds);
+  const id = createItemId(items);
   return [...items, { id, name, qty, unit, aisle, price, checked: false, manual: true }];
+}
+
+/** Puts a removed `item` back at `index`, under a new id in case its own has been reused. */
+export function restoreItem(
+  items: readonly ShoppingItem[],
+  item: ShoppingItem,
+  index: number,
+): ShoppingItem[] {
+  return [...items.slice(0, index), { ...item, id: createItemId(items) }, ...items.slice(index)];
 }
 
 /** A change of name, quantity or unit detaches the item from the swaps that added to it. */

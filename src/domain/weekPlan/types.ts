@@ -22,6 +22,12 @@ const plannedMealSchema = z.object({
 });
 export type PlannedMeal = z.infer<typeof plannedMealSchema>;
 
+/** Identifies a planned meal across all plans. */
+export interface PlannedMealKey {
+  weekPlanId: string;
+  plannedMealId: string;
+}
+
 const shoppingItemSchema = z.object({
   id: z.string(),
   name: z.string(),

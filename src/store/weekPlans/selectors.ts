@@ -3,8 +3,14 @@ import type { LocalDate } from '../../domain/common/dates';
 import { calculateAdherence } from '../../domain/weekPlan/adherence';
 import { findConflictingPlans } from '../../domain/weekPlan/overlaps';
 import { getRecipe, listDayMeals } from '../../domain/weekPlan/plannedMeals';
-import { buildSchedule, proposeWeekStart } from '../../domain/weekPlan/schedule';
-import type { WeekPlan } from '../../domain/weekPlan/types';
+import { findLastStartedPlan } from '../../domain/weekPlan/recentPlans';
+import {
+  buildSchedule,
+  findImminentPlanEnd,
+  proposeWeekStart,
+} from '../../domain/weekPlan/schedule';
+import type { PlannedMeal, PlannedMealKey, WeekPlan } from '../../domain/weekPlan/types';
+import { listWeekOptions } from '../../domain/weekPlan/weekOptions';
 import type { RootState } from '../rootReducer';
 import { selectToday } from '../today/todaySlice';
 
@@ -21,8 +27,32 @@ export const selectAllWeekPlans = createSelector(
 export const selectWeekPlan = (state: RootState, weekPlanId: string): WeekPlan | undefined =>
   state.weekPlans.recent[weekPlanId];
 
+export const selectPlannedMeal = (state: RootState, key: PlannedMealKey): PlannedMeal | undefined =>
+  selectWeekPlan(state, key.weekPlanId)?.meals.find(meal => meal.id === key.plannedMealId);
+
 /** The effective days of the recent plans, in date order. */
 export const selectSchedule = createSelector([selectRecentWeekPlans], buildSchedule);
+
+export const selectTodayPlanDay = (state: RootState) =>
+  selectSchedule(state).find(day => day.date === selectToday(state));
+
+export const selectNextPlanDay = (state: RootState) =>
+  selectSchedule(state).find(day => day.date > selectToday(state));
+
+export const selectImminentPlanEnd = createSelector(
+  [selectSchedule, selectToday],
+  findImminentPlanEnd,
+);
+
+export const selectLastStartedPlan = createSelector(
+  [selectRecentWeekPlans, selectToday],
+  findLastStartedPlan,
+);
+
+export const selectWeekOptions = createSelector(
+  [selectRecentWeekPlans, selectToday],
+  listWeekOptions,
+);
 
 export const selectProposedWeekStart = createSelector(
   [selectSchedule, selectToday],

@@ -1,0 +1,90 @@
+import type { LocalDate } from '../common/dates';
+import { roundToDecimals } from '../common/numbers';
+import type { Ingredient, Meal } from '../meals/types';
+import { getMealAccess } from './mealEdits';
+import {
+  calculatePortionMacros,
+  getRecipe,
+  isEaten,
+  normalizeMeals,
+  resolveMeals,
+  updateById,
+  type Portion,
+} from './plannedMeals';
+import { addIngredientsToShopping, listSwapAmounts, removeSwapAmounts } from './shopping';
+import type { PlannedMeal, WeekPlan } from './types';
+
+/** The share of a slot's kcal by which a swap can differ without a warning. */
+export const SWAP_TOLERANCE = 0.15;
+
+/** Everything that a swap replaces. Applying a slot's earlier content undoes a swap. */
+export interface SlotContent extends Portion {
+  /** The amounts that the slot contributes to the shopping list as manual items. */
+  shoppingAmounts: Ingredient[];
+}
+
+export interface SwapComparison {
+  kcalDifference: number;
+  isOutsideTolerance: boolean;
+}
+
+export function canSwapMeal(plan: WeekPlan, meal: PlannedMeal, today: LocalDate): boolean {
+  return !isEaten(meal) && getMealAccess(plan, meal, today) !== 'locked';
+}
+
+export function compareSwapKcal(currentKcal: number, nextKcal: number): SwapComparison {
+  const kcalDifference = nextKcal - currentKcal;
+  // The rounding keeps a difference of exactly 15% inside the tolerance despite binary error.
+  const excessKcal = roundToDecimals(Math.abs(kcalDifference) - currentKcal * SWAP_TOLERANCE, 6);
+  return { kcalDifference, isOutsideTolerance: excessKcal > 0 };
+}
+
+/** Orders meals of the slot's type first, each group by closeness in kcal at 1 serving. */
+export function rankSwapCandidates(meals: readonly Meal[], current: Portion): Meal[] {
+  const currentKcal = calculatePortionMacros(current).kcal;
+  const compareKcalDistance = (first: Meal, second: Meal) =>
+    Math.abs(first.kcal - currentKcal) - Math.abs(second.kcal - currentKcal);
+  const candidates = meals
+    .filter(meal => meal.id !== current.recipe.mealId)
+    .sort(compareKcalDistance);
+  return [
+    ...candidates.filter(meal => meal.type === current.recipe.type),
+    ...candidates.filter(meal => meal.type !== current.recipe.type),
+  ];
+}
+
+export function createSlotContent({ recipe, servings }: Portion): SlotContent {
+  const shoppingAmounts = recipe.ingredients.map(ingredient => ({
+    ...ingredient,
+    grams: ingredient.grams * servings,
+  }));
+  return { recipe, servings, shoppingAmounts };
+}
+
+export function getSlotContent(plan: WeekPlan, meal: PlannedMeal): SlotContent {
+  return {
+    recipe: getRecipe(plan, meal),
+    servings: meal.servings,
+    shoppingAmounts: listSwapAmounts(plan.shopping, meal.id),
+  };
+}
+
+/** Leaves the slot unticked, and replaces the unchecked amounts of its previous swap. */
+export function setSlotContent(
+  plan: WeekPlan,
+  plannedMealId: string,
+  { recipe, servings, shoppingAmounts }: SlotContent,
+): WeekPlan {
+  const meals = updateById(resolveMeals(plan), plannedMealId, meal => ({
+    ...meal,
+    recipe,
+    servings,
+    eatenAt: null,
+  }));
+  const shopping = removeSwapAmounts(plan.shopping, plannedMealId);
+  return {
+    ...plan,
+    ...normalizeMeals(meals),
+    shopping: addIngredientsToShopping(shopping, shoppingAmounts, plannedMealId),
+  };
+}

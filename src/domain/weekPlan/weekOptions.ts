@@ -1,0 +1,41 @@
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import { formatWeekRange } from '../common/formatDate';
+import { getDayAccess, getWeekEnd, getWeekPlanStatus, listEffectiveDays } from './schedule';
+import type { WeekPlan } from './types';
+
+export interface WeekOption {
+  plan: WeekPlan;
+  label: string;
+  /** True for the plan that covers today or, if none does, the next one to start. */
+  isDefault: boolean;
+}
+
+/** Returns the plans whose last day can still be changed, earliest first, with distinct labels. */
+export function listWeekOptions(plans: readonly WeekPlan[], today: LocalDate): WeekOption[] {
+  const openPlans = plans
+    .filter(
+      plan => !plan.isReplaced && getDayAccess(getWeekEnd(plan.weekStart), today) !== 'locked',
+    )
+    .sort((first, second) => countDaysBetween(second.weekStart, first.weekStart));
+  const currentPlan = openPlans.find(plan =>
+    listEffectiveDays(plan).some(day => day.date === today),
+  );
+  const nextPlan = openPlans.find(plan => getWeekPlanStatus(plan, today) === 'draft');
+  const lastPlan = openPlans.filter(plan => getWeekPlanStatus(plan, today) === 'archived').at(-1);
+
+  function getLabel(plan: WeekPlan): string {
+    if (plan === currentPlan) {
+      return 'This week';
+    }
+    if (plan === nextPlan && countDaysBetween(today, plan.weekStart) <= DAYS_PER_WEEK) {
+      return 'Next week';
+    }
+    return plan === lastPlan ? 'Last week' : formatWeekRange(plan.weekStart);
+  }
+
+  return openPlans.map(plan => ({
+    plan,
+    label: getLabel(plan),
+    isDefault: plan === (currentPlan ?? nextPlan),
+  }));
+}

@@ -18,7 +18,6 @@ module.exports = {
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
     'react/react-in-jsx-scope': 'off',
-    'react-native/no-color-literals': 'error',
   },
   overrides: [
     restrictImports(['src'], []),
@@ -31,6 +30,18 @@ module.exports = {
     {
       files: ['src/**'],
       rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'] },
+    },
+    {
+      files: ['src/**/*.tsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+            message: 'Use a colour from src/constants/colors.ts.',
+          },
+        ],
+      },
     },
     {
       files: ['*.mjs', '*.mts'],

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../constants/layout';
+import { formatNumber } from '../domain/common/formatNumber';
+import type { Macros } from '../domain/common/macros';
+import { createThemedStyles } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
+import { Row } from './Stack';
+
+export const MACRO_FIELDS = [
+  { key: 'proteinG', label: 'Protein', color: 'protein' },
+  { key: 'carbsG', label: 'Carbs', color: 'carbs' },
+  { key: 'fatG', label: 'Fat', color: 'fat' },
+] as const;
+
+interface MacroTilesProps {
+  targets: Macros;
+  /** When absent, the tiles show only the targets. */
+  eaten?: Macros;
+}
+
+/** The protein, carbs and fat tiles of a `SummaryCard`. */
+export function MacroTiles({ targets, eaten }: MacroTilesProps) {
+  const styles = useStyles();
+  return (
+    <Row align="stretch">
+      {MACRO_FIELDS.map(({ key, label, color }) => (
+        <View key={key} style={styles.tile}>
+          <View accessible>
+            <AppText variant="caption" color="summarySecondaryText">
+              {label}
+            </AppText>
+            <AppText variant="caption" color="summarySecondaryText" style={styles.amount}>
+              <AppText variant="label" color="summaryText">
+                {formatNumber((eaten ?? targets)[key])}
+              </AppText>
+              {eaten ? ` /\u00A0${formatNumber(targets[key])}\u00A0g` : ' g'}
+            </AppText>
+          </View>
+          <ProgressBar
+            label={label}
+            value={(eaten ?? targets)[key]}
+            maximum={targets[key]}
+            color={color}
+            height={5}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  tile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.tiny,
+    padding: 10,
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: colors.summaryTile,
+  },
+  amount: { lineHeight: 21 },
+}));

@@ -35,7 +35,7 @@ export default defineConfig({
   },
   projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenshotProjects],
   webServer: {
-    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
+    command: `vite build ${VITE_OPTIONS} --minify false && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
     // React's development build reports the warnings that fail a test.
     env: { NODE_ENV: 'development' },
     port: PORT,

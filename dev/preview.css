@@ -57,3 +57,22 @@ input,
 textarea {
   outline: none;
 }
+select {
+  outline: none;
+}
+
+.date-time-input {
+  position: relative;
+  display: flex;
+  flex-grow: 1;
+  align-items: center;
+  min-width: 44px;
+  min-height: 44px;
+}
+.date-time-input input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}

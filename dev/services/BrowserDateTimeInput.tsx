@@ -1,30 +1,25 @@
-import { TOUCH_TARGET_SIZE } from '../../src/constants/layout';
-import { TEXT_STYLES } from '../../src/constants/typography';
-import { useColors } from '../../src/hooks/useTheme';
+import { AppText } from '../../src/components/AppText';
+import { formatDate } from '../../src/domain/common/formatDate';
 import type { DateTimeInputProps } from '../../src/services/types';
 
-const INPUT_STYLE = {
-  minHeight: TOUCH_TARGET_SIZE,
-  padding: 0,
-  border: 0,
-  background: 'none',
-  fontFamily: TEXT_STYLES.label.fontFamily,
-  fontSize: TEXT_STYLES.label.fontSize,
-};
-
+/** Shows the value as the phone does, under a transparent input that opens the browser's picker. */
 export function BrowserDateTimeInput(props: DateTimeInputProps) {
-  const colors = useColors();
   return (
-    <input
-      required
-      type={props.mode}
-      aria-label={props.label}
-      value={props.value}
-      min={props.minimumDate}
-      max={props.maximumDate}
-      // Like the phone's picker, it reports only complete values inside the bounds.
-      onChange={({ target }) => target.validity.valid && props.onChange(target.value)}
-      style={{ ...INPUT_STYLE, color: colors.primaryText }}
-    />
+    <div className="date-time-input">
+      <AppText aria-hidden variant="label" color="brand">
+        {props.mode === 'date' ? formatDate(props.value) : props.value}
+      </AppText>
+      <input
+        required
+        type={props.mode}
+        aria-label={props.label}
+        value={props.value}
+        min={props.minimumDate}
+        max={props.maximumDate}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        // Like the phone's picker, it reports only complete values inside the bounds.
+        onChange={({ target }) => target.validity.valid && props.onChange(target.value)}
+      />
+    </div>
   );
 }

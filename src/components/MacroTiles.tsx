@@ -23,7 +23,7 @@ interface MacroTilesProps {
 export function MacroTiles({ targets, eaten }: MacroTilesProps) {
   const styles = useStyles();
   return (
-    <Row align="stretch">
+    <Row align="stretch" gap={6}>
       {MACRO_FIELDS.map(({ key, label, color }) => (
         <View key={key} style={styles.tile}>
           <View accessible>
@@ -34,7 +34,7 @@ export function MacroTiles({ targets, eaten }: MacroTilesProps) {
               <AppText variant="label" color="summaryText">
                 {formatNumber((eaten ?? targets)[key])}
               </AppText>
-              {eaten ? ` /\u00A0${formatNumber(targets[key])}\u00A0g` : ' g'}
+              {eaten ? `\u2009/\u202F${formatNumber(targets[key])}\u202Fg` : ' g'}
             </AppText>
           </View>
           <ProgressBar
@@ -55,7 +55,8 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     justifyContent: 'space-between',
     gap: SPACING.tiny,
-    padding: 10,
+    padding: SPACING.small,
+    paddingBottom: 10,
     borderRadius: RADIUS.thumbnail,
     backgroundColor: colors.summaryTile,
   },

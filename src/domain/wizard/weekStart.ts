@@ -1,0 +1,30 @@
+import { addDays, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import { formatDate } from '../common/formatDate';
+
+const MAXIMUM_DAYS_AHEAD = 28;
+
+/** Returns the first day of the earliest week that includes `today`. */
+export function getEarliestWeekStart(today: LocalDate): LocalDate {
+  return addDays(today, 1 - DAYS_PER_WEEK);
+}
+
+/** Uses `replyDate` if its week includes `today` or starts within 28 days, else `wizardDate`. */
+export function chooseWeekStart(
+  replyDate: LocalDate,
+  wizardDate: LocalDate,
+  today: LocalDate,
+): { weekStart: LocalDate; notice?: string } {
+  if (replyDate === wizardDate) {
+    return { weekStart: wizardDate };
+  }
+  if (replyDate >= getEarliestWeekStart(today) && replyDate <= addDays(today, MAXIMUM_DAYS_AHEAD)) {
+    return {
+      weekStart: replyDate,
+      notice: `The reply starts on ${formatDate(replyDate)}, not ${formatDate(wizardDate)} as you asked, so its date is used.`,
+    };
+  }
+  return {
+    weekStart: wizardDate,
+    notice: `The reply starts on ${formatDate(replyDate, 'dayMonthYear')}, which is too far from today, so your date is used.`,
+  };
+}

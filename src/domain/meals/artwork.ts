@@ -41,18 +41,14 @@ const IMAGES_BY_INGREDIENT_NAME = new Map(
 function findImages(text: string, keywordIndex: KeywordIndex): string[] {
   const stems = splitIntoStems(text);
   const images: string[] = [];
-  let previousStemIsConsumed = false;
-  for (const [index, stem] of stems.entries()) {
-    if (previousStemIsConsumed) {
-      previousStemIsConsumed = false;
-      continue;
-    }
+  let index = 0;
+  while (index < stems.length) {
     const pairImage = keywordIndex.get(stems.slice(index, index + 2).join(' '));
-    const image = pairImage ?? keywordIndex.get(stem);
+    const image = pairImage ?? keywordIndex.get(stems[index] ?? '');
     if (image) {
       images.push(image);
     }
-    previousStemIsConsumed = pairImage !== undefined;
+    index += pairImage ? 2 : 1;
   }
   return images;
 }

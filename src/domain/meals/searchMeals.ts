@@ -3,7 +3,8 @@ import { compareValues } from './mealOrder';
 import { createTextMatcher, toSearchText } from './searchText';
 import type { Meal, MealType } from './types';
 
-export type MealSort = 'suggested' | 'name' | 'kcal' | 'protein' | 'density' | 'cookTime';
+export const MEAL_SORTS = ['suggested', 'name', 'kcal', 'protein', 'density', 'cookTime'] as const;
+export type MealSort = (typeof MEAL_SORTS)[number];
 
 export interface MealFilters {
   query: string;

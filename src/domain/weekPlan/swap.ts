@@ -6,11 +6,15 @@ import {
   calculatePortionMacros,
   getRecipe,
   isEaten,
+  listDayMeals,
   normalizeMeals,
+  resolveMeal,
   resolveMeals,
   updateById,
   type Portion,
+  type ResolvedMeal,
 } from './plannedMeals';
+import type { PlanDay } from './schedule';
 import { addIngredientsToShopping, listSwapAmounts, removeSwapAmounts } from './shopping';
 import type { PlannedMeal, WeekPlan } from './types';
 
@@ -87,4 +91,38 @@ export function setSlotContent(
     ...normalizeMeals(meals),
     shopping: addIngredientsToShopping(shopping, shoppingAmounts, plannedMealId),
   };
+}
+
+/** A day with the meals that can still be swapped. */
+export interface SwappableDay {
+  weekPlanId: string;
+  date: LocalDate;
+  meals: ResolvedMeal[];
+}
+
+export function listSwappableDays(schedule: readonly PlanDay[], today: LocalDate): SwappableDay[] {
+  return schedule
+    .map(({ plan, dayIndex, date }) => ({
+      weekPlanId: plan.id,
+      date,
+      meals: listDayMeals(plan, dayIndex)
+        .filter(meal => canSwapMeal(plan, meal, today))
+        .map(meal => resolveMeal(plan, meal)),
+    }))
+    .filter(day => day.meals.length > 0);
+}
+
+/** Returns the first slot of `day` that has the type of `meal` and holds another meal. */
+export function findMatchingSlot(day: SwappableDay, meal: Meal): ResolvedMeal | undefined {
+  return day.meals.find(({ recipe }) => recipe.type === meal.type && recipe.mealId !== meal.id);
+}
+
+/** Prefers the first day from `today` on that has a matching slot. */
+export function suggestSwapDay(
+  days: readonly SwappableDay[],
+  meal: Meal,
+  today: LocalDate,
+): SwappableDay | undefined {
+  const remainingDays = days.filter(day => day.date >= today);
+  return remainingDays.find(day => findMatchingSlot(day, meal)) ?? remainingDays[0] ?? days.at(-1);
 }

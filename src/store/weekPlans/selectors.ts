@@ -9,6 +9,7 @@ import {
   findImminentPlanEnd,
   proposeWeekStart,
 } from '../../domain/weekPlan/schedule';
+import { listSwappableDays } from '../../domain/weekPlan/swap';
 import type { PlannedMeal, PlannedMealKey, WeekPlan } from '../../domain/weekPlan/types';
 import { listWeekOptions } from '../../domain/weekPlan/weekOptions';
 import type { RootState } from '../rootReducer';
@@ -53,6 +54,8 @@ export const selectWeekOptions = createSelector(
   [selectRecentWeekPlans, selectToday],
   listWeekOptions,
 );
+
+export const selectSwappableDays = createSelector([selectSchedule, selectToday], listSwappableDays);
 
 export const selectProposedWeekStart = createSelector(
   [selectSchedule, selectToday],

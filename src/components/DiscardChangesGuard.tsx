@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** While `hasChanges`, asks before the screen closes by a button, Android's back or the iOS swipe. */
+export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  return (
+    blockedAction && (
+      <ConfirmSheet
+        isDestructive
+        title="Discard your changes?"
+        message="What you’ve changed here hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+        onCancel={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

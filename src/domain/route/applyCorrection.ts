@@ -3,7 +3,8 @@ import { findAdjustment } from '../targets/findAdjustment';
 import { getAverageWeight } from '../weight/averages';
 import { hasReachedTarget } from './advancePhase';
 import { continuePhase, getRouteInput } from './changePhase';
-import { getCurrentPhase, isCutDue, replaceCurrentPhase } from './phases';
+import { replanRoute } from './editRoute';
+import { getCurrentPhase, isCutDue, isUntimedCut, replaceCurrentPhase } from './phases';
 import { createDirectPhase, createOpeningPhase, createTimedCut, extendToGoal } from './planRoute';
 import { reviewAfterWeighIn } from './reviewRoute';
 import type { Phase, RouteContext, RouteState, WeighInsByYear } from './types';
@@ -36,7 +37,11 @@ function reopenPhase(route: RouteState, context: CorrectionContext): RouteState 
     return route;
   }
   const truncatedRoute = { ...route, phases: donePhases, isGoalCardVisible: false };
-  return continuePhase(truncatedRoute, phase, getRouteInput(route, context));
+  const reopenedRoute = continuePhase(truncatedRoute, phase, getRouteInput(route, context));
+  // The goal may have been edited since the phase ended.
+  const isTargetValid =
+    phase.type === 'cut' && phase.targetWeightKg <= context.profile.goalWeightKg;
+  return isTargetValid ? reopenedRoute : replanRoute(reopenedRoute, context);
 }
 
 /** Removes the current phase's adjustments that only the wrong weight justified. */
@@ -56,18 +61,19 @@ function revertAdjustments(route: RouteState, context: CorrectionContext): Route
     : { ...route, phases: replaceAdjustments(keptAdjustments) };
 }
 
-/** Plans `phase` again as it would have been planned had it started at `weightKg`. */
+/** True if the current phase is what a new route from its start weight would open with. */
+function isOpeningPhase(route: RouteState, { profile }: RouteContext): boolean {
+  const phase = getCurrentPhase(route.phases);
+  const input = { ...profile, startDate: phase.startDate, weightKg: phase.startWeightKg };
+  const isSameTarget = createOpeningPhase(input).targetWeightKg === phase.targetWeightKg;
+  return (phase === route.phases[0] || isUntimedCut(phase)) && isSameTarget;
+}
+
+/** Plans the current phase again as it would have been planned had it started at `weightKg`. */
 function recreatePhase(route: RouteState, context: RouteContext, weightKg: number): Phase {
   const phase = getCurrentPhase(route.phases);
   const input = { ...context.profile, startDate: phase.startDate, weightKg };
-  const { type, targetWeightKg } = createOpeningPhase({ ...input, weightKg: phase.startWeightKg });
-  const isOpeningPhase =
-    phase === route.phases[0]
-      ? type === phase.type && targetWeightKg === phase.targetWeightKg
-      : phase.type === 'cut' &&
-        phase.maximumWeekCount === null &&
-        targetWeightKg === phase.targetWeightKg;
-  if (isOpeningPhase) {
+  if (isOpeningPhase(route, context)) {
     return createOpeningPhase(input);
   }
   if (phase.type === 'maintain') {

@@ -2,10 +2,11 @@ import type { Profile } from '../profile/types';
 import { recordTargets } from '../targets/recordTargets';
 import { advancePhase } from './advancePhase';
 import { continuePhase, getRouteInput, startPhase, updateFormulaBasis } from './changePhase';
-import { calculateRemainingKg, getCurrentPhase, isCutDue } from './phases';
+import { calculateRemainingKg, getCurrentPhase, isCutDue, isUntimedCut } from './phases';
 import {
   calculateBulkTarget,
   createDirectPhase,
+  createNextPhase,
   createOpeningPhase,
   createTimedCut,
   planRoute,
@@ -51,9 +52,17 @@ export function canSkipCut(phases: readonly Phase[], goalWeightKg: number): bool
 
 /** Heads straight for the goal from today. Returns `route` if there is no cut to skip. */
 export function skipCurrentCut(route: RouteState, context: RouteContext): RouteState {
-  return canSkipCut(route.phases, context.profile.goalWeightKg)
-    ? choosePhase(route, context, createDirectPhase(getRouteInput(route, context)))
-    : route;
+  const input = getRouteInput(route, context);
+  if (!canSkipCut(route.phases, input.goalWeightKg)) {
+    return route;
+  }
+  const phase = getCurrentPhase(route.phases);
+  const isPastGoal = !isUntimedCut(phase) && input.weightKg >= input.goalWeightKg;
+  return choosePhase(
+    route,
+    context,
+    isPastGoal ? createNextPhase(phase, input) : createDirectPhase(input),
+  );
 }
 
 /** Returns `phase` with the target of `firstPhase`, or null if `phase` cannot continue as it. */
@@ -72,7 +81,11 @@ function retargetPhase(phase: Phase, firstPhase: Phase, input: RouteInput): Phas
 }
 
 /** A phase that still leads to the goal continues, so that it keeps its adjustments and limit. */
-function replanRoute(route: RouteState, context: RouteContext, previous: Profile): RouteState {
+export function replanRoute(
+  route: RouteState,
+  context: RouteContext,
+  previous = context.profile,
+): RouteState {
   const phase = getCurrentPhase(route.phases);
   const input = getRouteInput(route, context);
   const isStillGaining =

@@ -12,7 +12,7 @@ export const HEIGHT_RULE = { minimum: 120, maximum: 230, unit: 'cm' } satisfies 
 export const WEIGHT_RULE = { minimum: 30, maximum: 300, unit: 'kg' } satisfies NumberInputRule;
 
 export const MINIMUM_BMI = 18.5;
-const MAXIMUM_BMI = 40;
+export const MAXIMUM_BMI = 40;
 
 export interface GoalInput {
   heightCm: number;

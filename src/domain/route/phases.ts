@@ -29,6 +29,11 @@ export function isCutDue(phases: readonly Phase[]): boolean {
   return getCurrentPhase(phases).status === 'done';
 }
 
+/** True for an opening cut and for a cut to the goal, which only weight ends. */
+export function isUntimedCut(phase: Phase): boolean {
+  return phase.type === 'cut' && phase.maximumWeekCount === null;
+}
+
 /** Returns the date on which `phase` ends whatever the weight, or null if it has no time limit. */
 export function getPhaseDeadline(phase: Phase): LocalDate | null {
   return phase.maximumWeekCount === null

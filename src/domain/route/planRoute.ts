@@ -1,7 +1,7 @@
 import type { LocalDate } from '../common/dates';
 import { clamp, roundToDecimals } from '../common/numbers';
-import { calculateWeightAtBmi, MINIMUM_BMI, type GoalInput } from './limits';
-import { estimateEndDate, PHASE_DIRECTION, WEEKLY_RATE_PCT } from './phases';
+import { calculateWeightAtBmi, MAXIMUM_BMI, MINIMUM_BMI, type GoalInput } from './limits';
+import { estimateEndDate, isUntimedCut, PHASE_DIRECTION, WEEKLY_RATE_PCT } from './phases';
 import type { Phase, PhaseType } from './types';
 
 export interface RouteInput extends GoalInput {
@@ -70,14 +70,17 @@ export function createOpeningPhase(input: RouteInput): Phase {
   const cutTargetKg = calculateWeightAtBmi(OPENING_CUT_TARGET_BMI, heightCm);
   const startsWithBulk =
     goalWeightKg > weightKg && weightKg < calculateWeightAtBmi(BULK_FIRST_BELOW_BMI, heightCm);
-  return !startsWithBulk && weightKg > cutTargetKg && goalWeightKg > cutTargetKg
+  // The opening cut is followed by a bulk to the goal, which must not lead to over `MAXIMUM_BMI`.
+  const canBulkAfterCut =
+    goalWeightKg > cutTargetKg && goalWeightKg <= calculateWeightAtBmi(MAXIMUM_BMI, heightCm);
+  return !startsWithBulk && weightKg > cutTargetKg && canBulkAfterCut
     ? createPhase('cut', input, cutTargetKg)
     : createDirectPhase(input);
 }
 
 /** Returns the phase after `endedPhase`. `input` has the date and weight at which that one ends. */
 export function createNextPhase(endedPhase: Phase, input: RouteInput): Phase {
-  if (endedPhase.type === 'cut' && endedPhase.targetWeightKg >= input.goalWeightKg) {
+  if (isUntimedCut(endedPhase) && endedPhase.targetWeightKg >= input.goalWeightKg) {
     return createPhase('maintain', input, endedPhase.targetWeightKg);
   }
   if (input.weightKg >= input.goalWeightKg) {

@@ -23,7 +23,12 @@ function applyAdjustment(
       calculateRouteTargets(adjustedRoute, context.profile).kcal -
       calculateRouteTargets(route, context.profile).kcal;
     if (kcal !== 0) {
-      const reason: TargetsReason = { kind: 'adjustment', ...adjustment, kcal };
+      const reason: TargetsReason = {
+        kind: 'adjustment',
+        ...adjustment,
+        kcal,
+        phaseType: phase.type,
+      };
       return recordTargets(adjustedRoute, context, [reason, ...otherReasons]);
     }
   }

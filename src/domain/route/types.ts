@@ -49,7 +49,7 @@ const targetsReasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal(['onboarding', 'profile', 'correction', 'age']) }),
   z.object({ kind: z.literal('weight'), weightKg: z.number().positive() }),
   z.object({ kind: z.literal('phase'), phaseType: phaseTypeSchema }),
-  adjustmentSchema.extend({ kind: z.literal('adjustment') }),
+  adjustmentSchema.extend({ kind: z.literal('adjustment'), phaseType: phaseTypeSchema }),
 ]);
 export type TargetsReason = z.infer<typeof targetsReasonSchema>;
 

@@ -10,13 +10,12 @@ import type { Adjustment, Phase, WeighIn, WeighInsByYear } from '../route/types'
 import { getAverageWeight, getWeekWindow } from '../weight/averages';
 import { fitTrend } from '../weight/trend';
 import { getWeighInsBetween } from '../weight/weighIns';
+import { classifyPace, type AdjustableType, type Pace } from './pace';
 
-/** Rates are in percent of body weight a week, measured in the phase's direction. */
-const PACE_RULES = {
-  bulk: { slowPct: 0.1, slowKcal: 150, fastPct: 0.6, fastKcal: -100 },
-  cut: { slowPct: 0.1, slowKcal: -150, fastPct: 1, fastKcal: 100 },
+const PACE_KCAL: Record<AdjustableType, Record<Pace, number>> = {
+  bulk: { slow: 150, onPace: 0, fast: -100 },
+  cut: { slow: -150, onPace: 0, fast: 100 },
 };
-type AdjustableType = keyof typeof PACE_RULES;
 
 const TREND_WINDOWS = [
   { dayCount: 14, standardErrorCount: 3 },
@@ -26,16 +25,6 @@ const MINIMUM_TREND_WEIGH_IN_COUNT = 4;
 /** A span counted from the last change, so it is also the shortest time between two changes. */
 const MINIMUM_TREND_SPAN_DAYS = 13;
 const MAXIMUM_TOTAL_KCAL = 600;
-
-/** Returns the kcal step that a weight change of `weeklyPct` calls for, or 0 if it is on pace. */
-function getPaceKcal(phaseType: AdjustableType, weeklyPct: number): number {
-  const rule = PACE_RULES[phaseType];
-  const progressPct = weeklyPct * PHASE_DIRECTION[phaseType];
-  if (progressPct < rule.slowPct) {
-    return rule.slowKcal;
-  }
-  return progressPct > rule.fastPct ? rule.fastKcal : 0;
-}
 
 function calculateWeekOverWeekPct(weighIns: WeighInsByYear, endDate: LocalDate): number {
   const averageKg = getAverageWeight(weighIns, endDate)!;
@@ -80,7 +69,8 @@ export function findAdjustment(
   if (phase.type === 'maintain' || endDate === undefined) {
     return null;
   }
-  const paceKcal = getPaceKcal(phase.type, calculateWeekOverWeekPct(weighIns, endDate));
+  const pace = classifyPace(phase.type, calculateWeekOverWeekPct(weighIns, endDate));
+  const paceKcal = PACE_KCAL[phase.type][pace];
   const totalKcal = sumAdjustmentKcal(phase);
   const kcal = clamp(totalKcal + paceKcal, -MAXIMUM_TOTAL_KCAL, MAXIMUM_TOTAL_KCAL) - totalKcal;
   if (kcal === 0) {
@@ -92,7 +82,7 @@ export function findAdjustment(
       weighIn => lastChangeDate === null || weighIn.date >= lastChangeDate,
     );
     const trend = findSignificantTrend(sample, phase.type, standardErrorCount);
-    if (trend && getPaceKcal(phase.type, trend.trendPct) === paceKcal) {
+    if (trend && classifyPace(phase.type, trend.trendPct) === pace) {
       return { date, kcal, ...trend };
     }
   }

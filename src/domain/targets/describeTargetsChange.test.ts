@@ -1,0 +1,55 @@
+import {
+  describeMacroChanges,
+  describeTargetsChange,
+  getAdherenceAdvice,
+} from './describeTargetsChange';
+
+const PREVIOUS = { kcal: 2870, proteinG: 130, carbsG: 444, fatG: 64 };
+
+function describeChange(kcalChange, reasons) {
+  return describeTargetsChange({ ...PREVIOUS, kcal: 2870 + kcalChange, reasons }, PREVIOUS);
+}
+
+function buildAdjustment(phaseType, trendPct, kcal) {
+  return { kind: 'adjustment', phaseType, trendPct, kcal, weekCount: 2 };
+}
+
+describe('describeTargetsChange', () => {
+  it.each([
+    ['bulk', 0, 150, 'Your weight was flat for 2 weeks: +150 kcal'],
+    ['bulk', -0.3, 150, 'Your weight went down for 2 weeks: +150 kcal'],
+    ['bulk', 0.8, -100, 'You gained weight faster than planned for 2 weeks: −100 kcal'],
+    ['cut', 0.3, -150, 'Your weight went up for 2 weeks: −150 kcal'],
+    ['cut', -1.2, 100, 'You lost weight faster than planned for 2 weeks: +100 kcal'],
+  ])('explains a %s at %d%% a week', (phaseType, trendPct, kcal, expectedLine) => {
+    expect(describeChange(kcal, [buildAdjustment(phaseType, trendPct, kcal)])).toEqual([
+      expectedLine,
+    ]);
+  });
+
+  it('splits the kcal between an adjustment and the formula', () => {
+    const reasons = [buildAdjustment('bulk', 0, 150), { kind: 'weight', weightKg: 64.6 }];
+    expect(describeChange(140, reasons)[1]).toBe('Your 7-day average moved to 64.6 kg: −10 kcal');
+  });
+
+  it('omits the kcal when only a macro changed', () => {
+    expect(describeChange(0, [{ kind: 'profile' }])).toEqual(['You changed your profile']);
+  });
+});
+
+describe('describeMacroChanges', () => {
+  it('lists only the macros that changed', () => {
+    const targets = { ...PREVIOUS, carbsG: 474, fatG: 62 };
+    expect(describeMacroChanges(targets, PREVIOUS)).toBe('Carbs +30 g · Fat −2 g');
+  });
+});
+
+describe('getAdherenceAdvice', () => {
+  it('says to eat the planned meals first under 80%', () => {
+    expect(getAdherenceAdvice({ adherence: 0.799 })).toMatch(/79%.*Eat the planned meals first/);
+  });
+
+  it.each([0.8, null])('gives no advice at an adherence of %s', adherence => {
+    expect(getAdherenceAdvice({ adherence })).toBeNull();
+  });
+});

@@ -1,0 +1,77 @@
+import { formatCount, formatList, formatSignedNumber } from '../common/formatNumber';
+import type { Macros } from '../common/macros';
+import { capitalizeText } from '../common/text';
+import { PHASE_DIRECTION } from '../route/phases';
+import type { PhaseType, Targets, TargetsReason } from '../route/types';
+import { formatWeight } from '../weight/formatWeight';
+import { SLOW_PACE_PCT } from './pace';
+
+type AdjustmentReason = Extract<TargetsReason, { kind: 'adjustment' }>;
+
+const LOW_ADHERENCE = 0.8;
+const PHASE_CLAUSES: Record<PhaseType, string> = {
+  bulk: 'your bulk started',
+  cut: 'your cut started',
+  maintain: 'you moved on to maintaining',
+};
+const FIXED_CLAUSES = {
+  onboarding: 'your starting targets',
+  profile: 'you changed your profile',
+  correction: 'you corrected a weigh-in',
+  age: 'you turn a year older this year',
+};
+const MACRO_LABELS = { proteinG: 'Protein', carbsG: 'Carbs', fatG: 'Fat' } as const;
+
+function describeTrend({ trendPct, phaseType }: AdjustmentReason): string {
+  if (Math.abs(trendPct) < SLOW_PACE_PCT) {
+    return 'your weight was flat';
+  }
+  if (Math.sign(trendPct) === PHASE_DIRECTION[phaseType]) {
+    return `you ${trendPct > 0 ? 'gained' : 'lost'} weight faster than planned`;
+  }
+  return `your weight went ${trendPct > 0 ? 'up' : 'down'}`;
+}
+
+function describeReason(reason: TargetsReason): string {
+  switch (reason.kind) {
+    case 'adjustment':
+      return `${describeTrend(reason)} for ${formatCount(reason.weekCount, 'week')}`;
+    case 'weight':
+      return `your 7-day average moved to ${formatWeight(reason.weightKg)}`;
+    case 'phase':
+      return PHASE_CLAUSES[reason.phaseType];
+    default:
+      return FIXED_CLAUSES[reason.kind];
+  }
+}
+
+function formatLine(reasons: TargetsReason[], kcal: number): string {
+  const cause = capitalizeText(formatList(reasons.map(describeReason)));
+  return kcal === 0 ? cause : `${cause}: ${formatSignedNumber(kcal)} kcal`;
+}
+
+/** Returns one line for an adjustment and one for the other reasons, each with its share of kcal. */
+export function describeTargetsChange(targets: Targets, previous: Macros = targets): string[] {
+  const adjustment = targets.reasons.find(reason => reason.kind === 'adjustment');
+  const otherReasons = targets.reasons.filter(reason => reason !== adjustment);
+  const otherKcal = targets.kcal - previous.kcal - (adjustment?.kcal ?? 0);
+  return [
+    ...(adjustment ? [formatLine([adjustment], adjustment.kcal)] : []),
+    ...(otherReasons.length > 0 ? [formatLine(otherReasons, otherKcal)] : []),
+  ];
+}
+
+/** Returns `Protein +2 g · Carbs +36 g`, or an empty string if no macro changed. */
+export function describeMacroChanges(targets: Macros, previous: Macros): string {
+  return (['proteinG', 'carbsG', 'fatG'] as const)
+    .filter(key => targets[key] !== previous[key])
+    .map(key => `${MACRO_LABELS[key]} ${formatSignedNumber(targets[key] - previous[key])} g`)
+    .join(' · ');
+}
+
+/** Returns the reminder to follow the plan if adherence was under 80%, else null. */
+export function getAdherenceAdvice({ adherence }: Targets): string | null {
+  return adherence !== null && adherence < LOW_ADHERENCE
+    ? `You ticked ${Math.floor(adherence * 100)}% of your meals that week. Eat the planned meals first, as new targets only work if you reach them.`
+    : null;
+}

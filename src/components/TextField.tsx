@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { SPACING } from '../constants/layout';
 import { TEXT_STYLES } from '../constants/typography';
@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 
 interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
 }

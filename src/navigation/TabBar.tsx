@@ -17,6 +17,14 @@ const TABS: { name: keyof TabParamList; icon: IconName; selectedIcon: IconName }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+
+  function selectTab(name: keyof TabParamList) {
+    // `useScrollToTop` listens for this event.
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon, selectedIcon }) => {
@@ -28,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(name)}
             style={styles.tab}
           >
             {name === 'Meals' ? (

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import type { ImageName } from '../../constants/images';
+import { SPACING } from '../../constants/layout';
+import {
+  formatLineup,
+  formatSetProgress,
+  formatUpcomingDay,
+} from '../../domain/training/formatTraining';
+import type { DayStatus } from '../../domain/training/schedule';
+import { countDoneSets, countSets } from '../../domain/training/sets';
+import type { Session } from '../../domain/training/types';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectToday } from '../../store/today/todaySlice';
+import {
+  selectCurrentSession,
+  selectDayStatus,
+  selectLatestLog,
+  selectNextTrainingDate,
+} from '../../store/training/selectors';
+import { ArtworkTile } from '../Artwork';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { ProgressBar } from '../ProgressBar';
+import { Column } from '../Stack';
+
+const STATUS_IMAGES: Record<DayStatus, ImageName> = {
+  due: 'person-lifting-weights',
+  inProgress: 'person-lifting-weights',
+  finished: 'flexed-biceps',
+  skipped: 'tear-off-calendar',
+  rest: 'crescent-moon',
+  yearFinished: 'trophy',
+};
+const ACTION_LABELS: Partial<Record<DayStatus, string>> = { due: 'Start', inProgress: 'Resume' };
+
+function useWorkoutText(status: DayStatus, session: Session | null) {
+  const today = useAppSelector(selectToday);
+  const nextDate = useAppSelector(selectNextTrainingDate);
+  const latestLog = useAppSelector(selectLatestLog);
+  if (!session) {
+    return { overline: 'Training', title: 'Year complete', subtitle: 'Ready for another?' };
+  }
+  const overline = session.isDeload ? 'Today’s deload' : 'Today’s workout';
+  const nextSession = `${session.name} is next, ${formatUpcomingDay(nextDate, today)}`;
+  switch (status) {
+    case 'due':
+      return { overline, title: session.name, subtitle: formatLineup(session) };
+    case 'inProgress':
+      return { overline: 'In progress', title: session.name, subtitle: formatSetProgress(session) };
+    case 'finished':
+      return { overline: 'Done today', title: `${latestLog?.name}`, subtitle: nextSession };
+    case 'skipped':
+      return { overline: 'Skipped today', title: `${latestLog?.name}`, subtitle: nextSession };
+    default:
+      return { overline: 'Training', title: 'Rest day', subtitle: nextSession };
+  }
+}
+
+export function WorkoutCard() {
+  const navigation = useNavigation();
+  const status = useAppSelector(selectDayStatus);
+  const session = useAppSelector(selectCurrentSession);
+  const text = useWorkoutText(status, session);
+  const actionLabel = ACTION_LABELS[status];
+  const openTrain = () => navigation.navigate('Tabs', { screen: 'Train' });
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        {...text}
+        leading={
+          <ArtworkTile
+            name={STATUS_IMAGES[status]}
+            size={52}
+            tint={status === 'rest' ? 'snackTint' : 'lunchTint'}
+          />
+        }
+        onPress={actionLabel ? undefined : openTrain}
+        trailing={
+          actionLabel && (
+            <Button
+              compact
+              variant="secondary"
+              label={actionLabel}
+              aria-label={`${actionLabel} ${text.title}`}
+              onPress={openTrain}
+            />
+          )
+        }
+      />
+      {session && status === 'inProgress' && (
+        <Column style={styles.progress}>
+          <ProgressBar
+            label="Sets done"
+            value={countDoneSets(session.exercises)}
+            maximum={countSets(session.exercises)}
+            color="brand"
+            trackColor="cardBorder"
+            height={6}
+          />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.tiny },
+  progress: { paddingBottom: 10 },
+});

@@ -40,3 +40,10 @@ export interface ReplyError {
 
 export type ReplyResult =
   { ok: true; week: ImportedWeek; notices: ReplyNotice[] } | { ok: false; errors: ReplyError[] };
+
+export interface ReplyOptions {
+  /** ISO 4217 code. It sets the price limit and the accepted currency signs. */
+  currency: string;
+  /** Used if the reply has no unambiguous start date. */
+  weekStart: LocalDate;
+}

@@ -1,0 +1,69 @@
+import type { LocalDate } from '../../common/dates';
+import type { WeekRecord } from '../extract/findWeekRecord';
+import { MAXIMUM_ENTRY_COUNT } from '../limits';
+import type { NoticeList } from '../notices';
+import { getField, isRecord } from '../records';
+import type { ReplyOptions } from '../types';
+import { findPlaceholder, mapEntries, normalizeString, type NormalizeContext } from './context';
+import { flattenGroups, type GroupedEntry } from './flattenGroups';
+import { normalizeDays } from './normalizeDays';
+import { normalizeMinutes } from './normalizeNumber';
+import { normalizeShopping } from './normalizeShopping';
+import { parseDate } from './parseDate';
+
+/** A week in the schema's shape as far as it could be read. It has not been validated. */
+export interface WeekDraft {
+  weekStart: LocalDate;
+  days: unknown;
+  shopping: unknown;
+  prep: unknown;
+}
+
+function normalizePrepStep({ value }: GroupedEntry, context: NormalizeContext): unknown {
+  if (!isRecord(value)) {
+    return normalizeString(value);
+  }
+  return {
+    text: normalizeString(getField(value, 'text')),
+    minutes: normalizeMinutes(getField(value, 'minutes'), context),
+  };
+}
+
+function normalizePrep(value: unknown, context: NormalizeContext): unknown {
+  if (typeof value !== 'object' || value === null) {
+    return findPlaceholder(value) ?? value;
+  }
+  const entries = flattenGroups(value, ['text']);
+  if (entries.length === 0) {
+    context.notices.add('noPrep');
+  }
+  return mapEntries(entries, context, normalizePrepStep);
+}
+
+function namesOtherCurrency(value: unknown, currency: string): boolean {
+  return typeof value === 'string' && /^[A-Z]{3}$/.test(value) && value !== currency;
+}
+
+/** Returns null if the week has more than `MAXIMUM_ENTRY_COUNT` entries. */
+export function normalizeWeek(
+  record: WeekRecord,
+  options: ReplyOptions,
+  notices: NoticeList,
+): WeekDraft | null {
+  const context: NormalizeContext = { currency: options.currency, notices, entryCount: 0 };
+  const writtenWeekStart = parseDate(record.weekStart);
+  if (!writtenWeekStart) {
+    notices.add('weekStart');
+  }
+  if (namesOtherCurrency(record.currency, options.currency)) {
+    notices.add('currency');
+  }
+  const weekStart = writtenWeekStart ?? options.weekStart;
+  const draft = {
+    weekStart,
+    days: normalizeDays(record.days, weekStart, context),
+    shopping: normalizeShopping(record.shopping, context),
+    prep: normalizePrep(record.prep, context),
+  };
+  return context.entryCount > MAXIMUM_ENTRY_COUNT ? null : draft;
+}

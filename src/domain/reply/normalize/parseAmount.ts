@@ -1,0 +1,82 @@
+/** A number as it was written, with the text around it. */
+export interface Amount {
+  prefix: string;
+  digits: string;
+  /** Lower case, without a final full stop. */
+  suffix: string;
+}
+
+const MAXIMUM_AMOUNT_LENGTH = 60;
+const APPROXIMATION =
+  /^(?:[~≈]|about|around|approx(?:imately|\.)?|ca\.|est\.) ?| ?\((?:approx|est)\w*\.?\)$/g;
+const AMOUNT = /^([^\d¼-¾⅓-⅞]*?) ?(-?[.,]?[\d¼-¾⅓-⅞](?:[\d.,'’/⁄ ¼-¾⅓-⅞]*[\d¼-¾⅓-⅞])?) ?(\D*?)\.?$/;
+const RANGE = /\d[^\d]{0,8}(?:[-–—~]|\bto\b|\bor\b)[^\d]{0,3}\d/;
+const FRACTION = /^(?:(\d+) )?(\d+)[/⁄](\d+)$/;
+const DECIMAL = /^\d*[.,]?\d+$/;
+/** One separator before exactly three digits: thousands or decimals. */
+const AMBIGUOUS = /^([1-9]\d{0,2})([.,])\d{3}$/;
+/** Western or Indian grouping, with optional decimals after a different separator. */
+const GROUPED = /^([1-9]\d{0,2}([., '’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
+
+export function isRange(text: string): boolean {
+  return RANGE.test(text.slice(0, MAXIMUM_AMOUNT_LENGTH));
+}
+
+/** Splits text with exactly one number in it, such as `about $1,050` or `1½ cups`. */
+export function splitAmount(text: string): Amount | null {
+  if (text.length > MAXIMUM_AMOUNT_LENGTH) {
+    return null;
+  }
+  const match = AMOUNT.exec(text.trim().toLowerCase().replace(APPROXIMATION, '').replace('−', '-'));
+  if (!match) {
+    return null;
+  }
+  const [, prefix = '', digits = '', suffix = ''] = match;
+  // The full stop of `Rs.120` belongs to the prefix.
+  const isAbbreviation = /[a-z]$/.test(prefix) && digits.startsWith('.');
+  return {
+    prefix: prefix.replace(/\.$/, ''),
+    digits: digits.slice(isAbbreviation ? 1 : 0),
+    suffix,
+  };
+}
+
+/**
+ * How to read `1,050` and `1.050`:
+ * - `thousands`: both are 1050.
+ * - `small`: both are 1050, but `812.375`, which would be implausibly large, has decimals.
+ * - `comma`: the comma groups thousands and the point is a decimal point.
+ * - `none`: the point is a decimal point and the comma is ambiguous.
+ */
+export type Grouping = 'thousands' | 'small' | 'comma' | 'none';
+
+function isThousands(wholeDigits: string, separator: string, grouping: Grouping): boolean {
+  if (separator === ',') {
+    return grouping !== 'none';
+  }
+  return grouping === 'thousands' || (grouping === 'small' && wholeDigits.length === 1);
+}
+
+/** Returns the value of `digits`, or NaN if it has no single reading. */
+export function parseDigits(digits: string, grouping: Grouping): number {
+  if (digits.startsWith('-')) {
+    return -parseDigits(digits.slice(1), grouping);
+  }
+  const [, wholeDigits, separator] = AMBIGUOUS.exec(digits) ?? [];
+  if (wholeDigits && separator) {
+    const thousands = isThousands(wholeDigits, separator, grouping);
+    return Number(thousands ? digits.replace(separator, '') : digits);
+  }
+  if (DECIMAL.test(digits)) {
+    return Number(digits.replace(',', '.'));
+  }
+  const [, groupedDigits, , decimals = '0'] = GROUPED.exec(digits) ?? [];
+  if (groupedDigits) {
+    return Number(`${groupedDigits.replace(/\D/g, '')}.${decimals}`);
+  }
+  const fraction = digits.replace(/ ?[¼-¾⅓-⅞]/, glyph => ` ${glyph.trim().normalize('NFKD')}`);
+  const [, whole = '0', numerator, denominator] = FRACTION.exec(fraction.trim()) ?? [];
+  // `500/600` is a choice between two numbers, not a fraction.
+  const isFraction = Number(denominator) <= 16 && Number(numerator) < 2 * Number(denominator);
+  return isFraction ? Number(whole) + Number(numerator) / Number(denominator) : NaN;
+}

@@ -34,7 +34,7 @@ export function assembleState(
   texts: ReadonlyMap<string, string>,
 ): { state: StoredState; loadedPartitions: Set<string> } | null {
   const loadedPartitions = new Set<string>();
-  const partitions = [...texts.keys()];
+  const partitions = [...texts.keys()].sort();
 
   function loadValue<Name extends Table>(table: Name, id?: string): TableValue<Name> | undefined {
     const partition = id === undefined ? table : `${table}/${id}`;

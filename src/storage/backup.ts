@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../domain/common/dates';
 import { weekPlanSchema } from '../domain/weekPlan/types';
 import { wizardDraftSchema } from '../domain/wizard/types';
-import type { StoredState } from '../store/rootReducer';
+import type { UserData } from '../store/rootReducer';
 import { FORMAT_VERSION, hasEveryRecipe, TABLE_SCHEMAS } from './format';
 
 /** Several times the size of ten years of use, and under Hermes's maximum string length. */
@@ -54,7 +54,7 @@ export function isBackupText(text: string): boolean {
 }
 
 export function serializeBackup(
-  state: StoredState,
+  state: UserData,
   unreadEntries: Backup['unreadEntries'],
   exportedAt: Date,
 ): string {
@@ -111,7 +111,7 @@ function indexById<Item extends { id: string }>(items: readonly Item[]): Record<
   return Object.fromEntries(items.map(item => [item.id, Object.freeze(item)]));
 }
 
-export function convertBackupToState({ data }: Backup): Omit<StoredState, 'storage'> {
+export function convertBackupToState({ data }: Backup): UserData {
   const { meals, favouriteMealIds, weekPlans, ...slices } = data;
   return {
     ...slices,

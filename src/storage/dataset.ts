@@ -4,7 +4,7 @@ import type { StoredState } from '../store/rootReducer';
 import { removeKeys } from './batches';
 import type { Changes } from './findChanges';
 import { TOMBSTONE } from './format';
-import { createMarkerEntry, formatPartitionKey } from './keys';
+import { createMarkerEntry, formatPartitionKey, isDatasetKey, isMarkerKey } from './keys';
 
 /** The keys that hold one user state. A launch that cannot read one dataset starts another. */
 export interface Dataset {
@@ -24,6 +24,12 @@ export interface LoadedDataset {
 
 export function createDataset(id = nanoid()): Dataset {
   return { id, isStored: false, generations: new Map(), corruptKeys: [] };
+}
+
+/** Returns the corrupt keys of `dataset` and the keys of other datasets or unknown formats. */
+export function listUnreadKeys(allKeys: readonly string[], dataset: Dataset): string[] {
+  const foreignKeys = allKeys.filter(key => !isMarkerKey(key) && !isDatasetKey(key, dataset.id));
+  return [...dataset.corruptKeys, ...foreignKeys];
 }
 
 export function serializeChanges(dataset: Dataset, changes: Changes): Record<string, string> {

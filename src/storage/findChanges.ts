@@ -1,3 +1,4 @@
+import { MAXIMUM_REPLY_LENGTH } from '../domain/reply/limits';
 import type { WeekPlan } from '../domain/weekPlan/types';
 import type { StoredState } from '../store/rootReducer';
 import { FORMAT_VERSION, type Table, type TableValue } from './format';
@@ -17,7 +18,6 @@ const SINGLE_TABLES: TableSelectors<{ [Name in Table]: TableValue<Name> | null }
   training: state => state.training,
   reminders: state => state.reminders,
   favouriteMealIds: state => state.meals.favouriteIds,
-  wizardReply: state => state.wizard.replyText,
 };
 
 const COLLECTION_TABLES: TableSelectors<{ [Name in Table]: Record<string, TableValue<Name>> }> = {
@@ -74,6 +74,10 @@ export function findChanges(previous: StoredState | null, next: StoredState): Ch
   }
   if (previous?.wizard !== next.wizard) {
     changes.set('wizard', { ...next.wizard, replyText: undefined });
+  }
+  if (previous?.wizard.replyText !== next.wizard.replyText) {
+    // An oversized paste is still oversized when cut here, but fits Android's row limit.
+    changes.set('wizardReply', next.wizard.replyText.slice(0, MAXIMUM_REPLY_LENGTH + 1));
   }
   for (const [table, selectRecords] of Object.entries(COLLECTION_TABLES)) {
     const records = selectRecords(next);

@@ -10,6 +10,9 @@ import { wizardDraftSchema } from '../domain/wizard/types';
 /** The version of both the stored partitions and the backup file. */
 export const FORMAT_VERSION = 1;
 
+const startedRouteSchema = routeStateSchema.refine(
+  route => route.targets.length > 0 && route.phases.some(phase => phase.status !== 'planned'),
+);
 const wizardSettingsSchema = wizardDraftSchema.omit({ replyText: true });
 const planProgressSchema = weekPlanSchema.omit({ recipes: true, rawJson: true });
 
@@ -18,7 +21,7 @@ export const TABLE_SCHEMAS = {
   formatVersion: z.int().positive(),
   dismissedKeyCount: z.int().nonnegative(),
   profile: profileSchema,
-  route: routeStateSchema,
+  route: startedRouteSchema,
   training: trainingStateSchema,
   reminders: z.array(reminderSchema),
   favouriteMealIds: z.array(z.string()),

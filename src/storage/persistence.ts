@@ -39,9 +39,13 @@ export function createPersistence(services: Services, getStore: () => Store<Root
     }
   }
 
-  async function writeUnsavedChanges({ state }: OpenDataset) {
+  function hasUnsavedChanges(): boolean {
     // A dataset without a profile is never stored, so it cannot outrank one that failed to load.
-    if (unsavedChanges.size === 0 || !state.profile) {
+    return unsavedChanges.size > 0 && getStore().getState().profile !== null;
+  }
+
+  async function writeUnsavedChanges({ state }: OpenDataset) {
+    if (!hasUnsavedChanges()) {
       return;
     }
     const changes = dataset.isStored
@@ -86,7 +90,7 @@ export function createPersistence(services: Services, getStore: () => Store<Root
     getStore().subscribe(recordChanges);
   }
 
-  return { start, save, runExclusively, openDataset };
+  return { start, save, hasUnsavedChanges, runExclusively, openDataset };
 }
 
 export type Persistence = ReturnType<typeof createPersistence>;

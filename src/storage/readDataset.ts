@@ -3,18 +3,13 @@ import { createEmptyState } from '../store/rootReducer';
 import type { ReadFailure } from '../store/storage/storageSlice';
 import { assembleState, parseTableValue } from './assembleState';
 import { readKeys } from './batches';
-import { createDataset, type LoadedDataset } from './dataset';
+import { createDataset, listUnreadKeys, type LoadedDataset } from './dataset';
 import { FORMAT_VERSION, TOMBSTONE } from './format';
-import { findActiveDatasetId, isDatasetKey, isMarkerKey, parsePartitionKey } from './keys';
+import { findActiveDatasetId, isDatasetKey, parsePartitionKey } from './keys';
 
 export type ReadResult = ({ ok: true } & LoadedDataset) | { ok: false; failure: ReadFailure };
 
 const UNREADABLE: ReadResult = { ok: false, failure: 'unreadable' };
-
-/** Returns the keys that hold another dataset or an unknown format. */
-export function listForeignKeys(keys: readonly string[], datasetId: string): string[] {
-  return keys.filter(key => !isMarkerKey(key) && !isDatasetKey(key, datasetId));
-}
 
 /** Loads each partition from its highest generation. `allKeys` is the result of `getAllKeys`. */
 export async function readDataset(
@@ -57,13 +52,10 @@ export async function readDataset(
     }
   }
   const corruptKeys = corruptRows.map(row => row.key);
-  const hasUnreadData = corruptKeys.length > 0 || listForeignKeys(allKeys, id).length > 0;
+  const dataset = { id, isStored: true, generations, corruptKeys };
+  const hasUnreadData = listUnreadKeys(allKeys, dataset).length > 0;
   const status = { ...assembled.state.storage, hasUnreadData, corruptKeyCount: corruptKeys.length };
-  return {
-    ok: true,
-    dataset: { id, isStored: true, generations, corruptKeys },
-    state: { ...assembled.state, storage: status },
-  };
+  return { ok: true, dataset, state: { ...assembled.state, storage: status } };
 }
 
 export function createEmptyDataset(readFailure: ReadFailure | null = null): LoadedDataset {

@@ -30,6 +30,9 @@ export type RootState = ReturnType<typeof combinedReducer>;
 /** The slices that a launch, a restore or an erase replaces. */
 export type StoredState = Omit<RootState, 'today'>;
 
+/** The slices that a backup holds. */
+export type UserData = Omit<StoredState, 'storage'>;
+
 export const dataReplaced = createAction<StoredState>('dataReplaced');
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {

@@ -30,12 +30,17 @@ export const storageSlice = createSlice({
     saveStatusChanged(state, action: PayloadAction<{ hasSaveFailed: boolean }>) {
       state.hasSaveFailed = action.payload.hasSaveFailed;
     },
+    unreadDataRuledOut(state) {
+      state.readFailure = null;
+      state.hasUnreadData = false;
+    },
     corruptionNoticeDismissed(state) {
       state.dismissedKeyCount = state.corruptKeyCount;
     },
   },
 });
 
-export const { saveStatusChanged, corruptionNoticeDismissed } = storageSlice.actions;
+export const { saveStatusChanged, unreadDataRuledOut, corruptionNoticeDismissed } =
+  storageSlice.actions;
 
 export const selectStorage = (state: RootState): StorageState => state.storage;

@@ -1,0 +1,31 @@
+import { nanoid } from '@reduxjs/toolkit';
+import type { KeyValueStorage } from '../services/types';
+import { readKeys } from './batches';
+import { listUnreadKeys, type Dataset } from './dataset';
+
+/** Returns every stored entry that is not part of the state loaded from `dataset`. */
+export async function readUnreadEntries(
+  storage: KeyValueStorage,
+  dataset: Dataset,
+): Promise<Record<string, string>> {
+  const keys = listUnreadKeys(await storage.getAllKeys(), dataset);
+  const values = await readKeys(storage, keys);
+  return Object.fromEntries(keys.map(key => [key, values[key] ?? '']));
+}
+
+/**
+ * Returns a backup's unread `entries` under new dataset ids, so that writing them overwrites
+ * nothing. Returns no entries if storage already holds all of them.
+ */
+export async function prepareUnreadEntries(
+  storage: KeyValueStorage,
+  entries: Record<string, string>,
+): Promise<Record<string, string>> {
+  const keys = Object.keys(entries);
+  const storedValues = await readKeys(storage, keys).catch(() => null);
+  if (keys.every(key => storedValues?.[key] === entries[key])) {
+    return {};
+  }
+  const idPrefix = nanoid();
+  return Object.fromEntries(Object.entries(entries).map(([key, text]) => [idPrefix + key, text]));
+}

@@ -1,0 +1,130 @@
+import { addDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '../src/domain/common/dates';
+import { roundToDecimals } from '../src/domain/common/numbers';
+import { CATALOGUE_MEALS } from '../src/domain/meals/catalogue';
+import { isCutDue, PHASE_DIRECTION } from '../src/domain/route/phases';
+import { createWeekPlan } from '../src/domain/weekPlan/createWeekPlan';
+import { listDayMeals, toPlannedRecipe } from '../src/domain/weekPlan/plannedMeals';
+import { createAppStore, type AppStore } from '../src/store/createAppStore';
+import { favouriteToggled, mealsAdded } from '../src/store/meals/mealsSlice';
+import { selectProfile } from '../src/store/profile/profileSlice';
+import { reminderChanged } from '../src/store/reminders/remindersSlice';
+import type { RootState } from '../src/store/rootReducer';
+import { targetChangesSeen } from '../src/store/route/routeSlice';
+import { selectActivePhase, selectCurrentTargets } from '../src/store/route/selectors';
+import { completeOnboarding, startCut } from '../src/store/route/thunks';
+import { refreshDay } from '../src/store/today/refreshDay';
+import { togglePrepStep, toggleShoppingItem } from '../src/store/weekPlans/checklistThunks';
+import { toggleMealEaten } from '../src/store/weekPlans/mealThunks';
+import { selectTodayPlanDay } from '../src/store/weekPlans/selectors';
+import { saveWeekPlan } from '../src/store/weekPlans/thunks';
+import { saveWeighIn } from '../src/store/weighIns/thunks';
+import { buildHistoryWeek, pickItem, type Random } from './buildHistoryWeek';
+import { buildMeal } from './buildMeal';
+import { buildProfile } from './buildProfile';
+import { createFakeServices } from './fakeServices';
+import { logPlannedSession } from './logPlannedSession';
+
+const START_WEIGHT_KG = 65;
+/** The index of `today` in the last plan. */
+const TODAY_DAY_INDEX = 4;
+
+/** The Park-Miller generator. */
+function createRandom(seed: number): Random {
+  let value = seed;
+  return () => {
+    value = (value * 48_271) % 2_147_483_647;
+    return value / 2_147_483_647;
+  };
+}
+
+function importWeek(store: AppStore, random: Random) {
+  const weekStart = store.getState().today;
+  const targets = selectCurrentTargets(store.getState());
+  const { currency, storeName } = selectProfile(store.getState());
+  const week = buildHistoryWeek(weekStart, targets.kcal, random);
+  const plan = createWeekPlan({
+    id: `plan-${weekStart}`,
+    weekStart,
+    importedAt: `${weekStart}T08:00:00.000Z`,
+    targets,
+    currency,
+    storeName,
+    rawJson: week.replyText,
+    days: week.days.map(portions =>
+      portions.map(({ meal, servings }) => ({ recipe: toPlannedRecipe(meal), servings })),
+    ),
+    shopping: week.shopping,
+    prep: week.prep,
+  });
+  store.dispatch(mealsAdded(week.importedMeals));
+  store.dispatch(saveWeekPlan(plan));
+  plan.shopping
+    .filter(() => random() < 0.8)
+    .forEach(item => store.dispatch(toggleShoppingItem(plan.id, item.id)));
+  plan.prep.forEach(step => store.dispatch(togglePrepStep(plan.id, step.id)));
+}
+
+function tickMeals(store: AppStore, isSlotEaten: (slot: number) => boolean) {
+  const { plan, dayIndex } = selectTodayPlanDay(store.getState())!;
+  listDayMeals(plan, dayIndex)
+    .filter(meal => isSlotEaten(meal.slot))
+    .forEach(meal =>
+      store.dispatch(toggleMealEaten({ weekPlanId: plan.id, plannedMealId: meal.id })),
+    );
+}
+
+/** Reps are missed more often as the load rises, so that loads level off at human figures. */
+function logTrainingDay(store: AppStore, random: Random) {
+  const { trainingWeekdays } = selectProfile(store.getState());
+  if (trainingWeekdays.includes(getWeekday(store.getState().today))) {
+    logPlannedSession(store, ({ reps, targetKg, incrementKg }, setIndex) => {
+      const isRepMissed = setIndex === 1 && random() < targetKg / incrementKg / 70;
+      return { reps: isRepMissed ? reps - 1 : reps };
+    });
+  }
+}
+
+/**
+ * Returns the state after `weekCount` weeks of daily use, ending on the morning of `today`, which
+ * is the fifth day of the last plan. Equal arguments give equal states, apart from generated ids.
+ */
+export function buildHistory(weekCount: number, today: LocalDate = '2027-01-11'): RootState {
+  const random = createRandom(20_270_111);
+  const lastDayIndex = (weekCount - 1) * DAYS_PER_WEEK + TODAY_DAY_INDEX;
+  const startDate = addDays(today, -lastDayIndex);
+  const services = createFakeServices(`${startDate}T09:00`);
+  const store = createAppStore(services);
+  const birthYear = Number(startDate.slice(0, 4)) - 25;
+  const profile = buildProfile({ birthYear, createdAt: `${startDate}T09:00:00.000Z` });
+  store.dispatch(completeOnboarding(profile, START_WEIGHT_KG));
+  store.dispatch(mealsAdded([buildMeal({ createdAt: profile.createdAt })]));
+  store.dispatch(favouriteToggled(pickItem(CATALOGUE_MEALS, random).id));
+  store.dispatch(reminderChanged({ kind: 'weighIn', enabled: true }));
+
+  let weightKg = START_WEIGHT_KG;
+  for (let dayIndex = 0; dayIndex <= lastDayIndex; dayIndex += 1) {
+    const date = addDays(startDate, dayIndex);
+    services.clock.setNow(`${date}T09:00`);
+    store.dispatch(refreshDay());
+    if (isCutDue(store.getState().route.phases)) {
+      store.dispatch(startCut(4));
+    }
+    if (dayIndex > 0) {
+      const { type, weeklyRatePct } = selectActivePhase(store.getState());
+      weightKg *= 1 + (PHASE_DIRECTION[type] * weeklyRatePct) / 100 / DAYS_PER_WEEK;
+      const scaleKg = roundToDecimals(weightKg + (random() - 0.5) * 0.8, 1);
+      store.dispatch(saveWeighIn({ date, weightKg: scaleKg }));
+    }
+    store.dispatch(targetChangesSeen());
+    if (dayIndex % DAYS_PER_WEEK === 0) {
+      importWeek(store, random);
+    }
+    if (date === today) {
+      tickMeals(store, slot => slot === 0);
+    } else {
+      tickMeals(store, () => random() < 0.9);
+      logTrainingDay(store, random);
+    }
+  }
+  return store.getState();
+}

@@ -8,10 +8,10 @@ export interface RouteInput extends GoalInput {
   startDate: LocalDate;
 }
 
-export const MAXIMUM_BULK_WEEK_COUNT = 24;
-export const CUT_WEEK_COUNTS = [4, 5, 6, 7, 8] as const;
-export const DEFAULT_CUT_WEEK_COUNT = CUT_WEEK_COUNTS[0];
+export const MINIMUM_CUT_WEEK_COUNT = 4;
+export const MAXIMUM_CUT_WEEK_COUNT = 8;
 
+const MAXIMUM_BULK_WEEK_COUNT = 24;
 const BULK_FIRST_BELOW_BMI = 25;
 const OPENING_CUT_TARGET_BMI = 24;
 const TIMED_CUT_MINIMUM_BMI = 20;
@@ -86,7 +86,7 @@ export function createNextPhase(endedPhase: Phase, input: RouteInput): Phase {
   if (input.weightKg >= input.goalWeightKg) {
     return createPhase('maintain', input, input.goalWeightKg);
   }
-  const cut = endedPhase.type === 'bulk' ? createTimedCut(input, DEFAULT_CUT_WEEK_COUNT) : null;
+  const cut = endedPhase.type === 'bulk' ? createTimedCut(input, MINIMUM_CUT_WEEK_COUNT) : null;
   return cut ?? createDirectPhase(input);
 }
 

@@ -1,7 +1,7 @@
 import {
   describeMacroChanges,
   describeTargetsChange,
-  getAdherenceAdvice,
+  summarizeTargetsChange,
 } from './describeTargetsChange';
 
 const PREVIOUS = { kcal: 2870, proteinG: 130, carbsG: 444, fatG: 64 };
@@ -44,12 +44,44 @@ describe('describeMacroChanges', () => {
   });
 });
 
-describe('getAdherenceAdvice', () => {
-  it('says to eat the planned meals first under 80%', () => {
-    expect(getAdherenceAdvice({ adherence: 0.799 })).toMatch(/79%.*Eat the planned meals first/);
+describe('summarizeTargetsChange', () => {
+  const buildRow = (kcal, reason, adherence = null) => ({
+    ...PREVIOUS,
+    kcal,
+    reasons: [reason],
+    adherence,
+  });
+  const firstRow = buildRow(2870, { kind: 'onboarding' });
+  const buildRise = adherence => buildRow(3020, buildAdjustment('bulk', 0, 150), adherence);
+
+  it('keeps the reason of an earlier unseen change', () => {
+    const rows = [firstRow, buildRise(), buildRow(3030, { kind: 'profile' })];
+    expect(summarizeTargetsChange(rows, 1)).toMatchObject({
+      previousKcal: 2870,
+      kcal: 3030,
+      reasonLines: [
+        'Your weight was flat for 2 weeks: +150 kcal',
+        'You changed your profile: +10 kcal',
+      ],
+    });
+  });
+
+  it('returns null when every row has been seen', () => {
+    expect(summarizeTargetsChange([firstRow, buildRise()], 2)).toBeNull();
+  });
+
+  it('returns null when a correction cancels the change', () => {
+    const rows = [firstRow, buildRise(), buildRow(2870, { kind: 'correction' })];
+    expect(summarizeTargetsChange(rows, 1)).toBeNull();
+  });
+
+  it('gives advice at an adherence under 80%', () => {
+    expect(summarizeTargetsChange([firstRow, buildRise(0.799)], 1).advice).toMatch(
+      /You ticked 79%/,
+    );
   });
 
   it.each([0.8, null])('gives no advice at an adherence of %s', adherence => {
-    expect(getAdherenceAdvice({ adherence })).toBeNull();
+    expect(summarizeTargetsChange([firstRow, buildRise(adherence)], 1).advice).toBeNull();
   });
 });

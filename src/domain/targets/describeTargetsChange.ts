@@ -1,14 +1,17 @@
 import { formatCount, formatList, formatSignedNumber } from '../common/formatNumber';
 import type { Macros } from '../common/macros';
+import { roundToDecimals } from '../common/numbers';
 import { capitalizeText } from '../common/text';
 import { PHASE_DIRECTION } from '../route/phases';
 import type { PhaseType, Targets, TargetsReason } from '../route/types';
 import { formatWeight } from '../weight/formatWeight';
 import { SLOW_PACE_PCT } from './pace';
+import { haveSameMacros } from './recordTargets';
 
 type AdjustmentReason = Extract<TargetsReason, { kind: 'adjustment' }>;
 
 const LOW_ADHERENCE = 0.8;
+const MAXIMUM_SUMMARY_ROW_COUNT = 3;
 const PHASE_CLAUSES: Record<PhaseType, string> = {
   bulk: 'your bulk started',
   cut: 'your cut started',
@@ -69,9 +72,42 @@ export function describeMacroChanges(targets: Macros, previous: Macros): string 
     .join(' · ');
 }
 
-/** Returns the reminder to follow the plan if adherence was under 80%, else null. */
-export function getAdherenceAdvice({ adherence }: Targets): string | null {
+/** What happened to the targets over one or more consecutive rows. */
+export interface TargetsChange {
+  previousKcal: number;
+  kcal: number;
+  reasonLines: string[];
+  macroChanges: string;
+  /** Null unless adherence was under 80%. */
+  advice: string | null;
+}
+
+function getAdherenceAdvice({ adherence }: Targets): string | null {
   return adherence !== null && adherence < LOW_ADHERENCE
-    ? `You ticked ${Math.floor(adherence * 100)}% of your meals that week. Eat the planned meals first, as new targets only work if you reach them.`
+    ? `You ticked ${Math.floor(roundToDecimals(adherence * 100, 6))}% of that week’s meals. A new target only works once you reach it.`
     : null;
+}
+
+/** Summarises `rows` from `startIndex` on. Returns null if the figures end up unchanged. */
+export function summarizeTargetsChange(
+  rows: readonly Targets[],
+  startIndex: number,
+): TargetsChange | null {
+  const previous = rows[startIndex - 1];
+  const current = rows.at(-1);
+  if (!previous || !current || haveSameMacros(previous, current)) {
+    return null;
+  }
+  const firstIndex = Math.max(startIndex, rows.length - MAXIMUM_SUMMARY_ROW_COUNT);
+  const recentRows = rows.slice(firstIndex);
+  const adjustedRow = recentRows.filter(row => row.reasons[0]?.kind === 'adjustment').at(-1);
+  return {
+    previousKcal: previous.kcal,
+    kcal: current.kcal,
+    reasonLines: recentRows.flatMap((row, offset) =>
+      describeTargetsChange(row, rows[firstIndex + offset - 1]),
+    ),
+    macroChanges: describeMacroChanges(current, previous),
+    advice: getAdherenceAdvice(adjustedRow ?? current),
+  };
 }

@@ -5,7 +5,11 @@ import { getCurrentPhase, sumAdjustmentKcal } from '../route/phases';
 import type { RouteContext, RouteState, TargetsReason } from '../route/types';
 import { calculateTargets } from './calculateTargets';
 
-export const MACRO_KEYS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
+const MACRO_KEYS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
+
+export function haveSameMacros(first: Macros, second: Macros): boolean {
+  return MACRO_KEYS.every(key => first[key] === second[key]);
+}
 
 export function calculateAge(birthYear: number, date: LocalDate): number {
   return getYear(date) - birthYear;
@@ -33,7 +37,7 @@ export function recordTargets(
 ): RouteState {
   const macros = calculateRouteTargets(route, context.profile);
   const previousTargets = route.targets.at(-1);
-  if (MACRO_KEYS.every(key => macros[key] === previousTargets?.[key])) {
+  if (previousTargets && haveSameMacros(macros, previousTargets)) {
     return route;
   }
   const targets = {

@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getCurrentWeight } from '../../domain/route/changePhase';
-import { getCurrentPhase } from '../../domain/route/phases';
+import { getCurrentPhase, isCutDue } from '../../domain/route/phases';
 import type { Phase, RouteState, Targets } from '../../domain/route/types';
+import { summarizeTargetsChange } from '../../domain/targets/describeTargetsChange';
+import { calculateWeeklyRate } from '../../domain/targets/pace';
 import type { RootState } from '../rootReducer';
 import { selectToday } from '../today/todaySlice';
 import { selectWeighIns } from '../weighIns/selectors';
@@ -26,4 +28,21 @@ export const selectActivePhase = createSelector([selectPhases], getCurrentPhase)
 export const selectCurrentWeightKg = createSelector(
   [selectRoute, selectWeighIns, selectToday],
   getCurrentWeight,
+);
+
+export const selectIsCutDue = createSelector([selectPhases], isCutDue);
+
+export const selectIsGoalCardVisible = (state: RootState): boolean => state.route.isGoalCardVisible;
+
+/** Oldest first. */
+export const selectTargetsHistory = (state: RootState): Targets[] => state.route.targets;
+
+export const selectUnseenTargetsChange = createSelector(
+  [selectTargetsHistory, (state: RootState) => state.route.seenTargetsCount],
+  summarizeTargetsChange,
+);
+
+export const selectWeeklyRate = createSelector(
+  [selectPhases, selectWeighIns, selectToday],
+  calculateWeeklyRate,
 );

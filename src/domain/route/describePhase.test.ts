@@ -1,0 +1,26 @@
+import { describePhaseDates, describePhaseWeights } from './describePhase';
+import { planRoute } from './planRoute';
+
+const TODAY = '2027-01-11';
+const phases = planRoute({ heightCm: 180, weightKg: 65, goalWeightKg: 75, startDate: TODAY });
+
+describe('describePhaseDates', () => {
+  it.each([
+    [0, '11 Jan – 28 Jun'],
+    [2, '26 Jul 2027 – 10 Jan 2028'],
+    [3, '10 Jan – 7 Feb 2028'],
+    [5, 'From 4 May 2028'],
+  ])('names the years that phase %i needs', (phaseIndex, expectedText) => {
+    expect(describePhaseDates(phases[phaseIndex], TODAY)).toBe(expectedText);
+  });
+});
+
+describe('describePhaseWeights', () => {
+  it('shows the target weight of an unfinished phase', () => {
+    expect(describePhaseWeights(phases[0])).toBe('65.0 → 70.5 kg');
+  });
+
+  it('shows the actual end weight of a done phase', () => {
+    expect(describePhaseWeights({ ...phases[0], endWeightKg: 69 })).toBe('65.0 → 69.0 kg');
+  });
+});

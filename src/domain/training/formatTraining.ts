@@ -1,12 +1,24 @@
 import { addDays, type LocalDate } from '../common/dates';
 import { formatDate } from '../common/formatDate';
-import { formatCount, formatNumber } from '../common/formatNumber';
-import { countWeeksToDeload, getBlockIndex } from './programs';
+import { formatCount, formatNumber, formatSignedNumber } from '../common/formatNumber';
+import type { TrainingDays } from '../profile/types';
+import type { LoadChange } from './loadChanges';
+import { countWeeksToDeload, getBlockIndex, PROGRAMS } from './programs';
+import { FAILURE_LIMIT } from './progression';
 import { countDoneSets, countSets } from './sets';
-import type { ExerciseLog, Session } from './types';
+import type { ExerciseLog, Session, SetLog } from './types';
 
 export function formatKg(weightKg: number): string {
   return `${formatNumber(weightKg, 2)} kg`;
+}
+
+export function formatSignedKg(weightKg: number): string {
+  return `${formatSignedNumber(weightKg, 2)} kg`;
+}
+
+/** Returns `70 × 6`. */
+export function formatSet({ weightKg, reps }: Pick<SetLog, 'weightKg' | 'reps'>): string {
+  return `${formatNumber(weightKg, 2)} × ${reps}`;
 }
 
 /** Returns `72.5 kg`, or `bodyweight` and `+2.5 kg` for a bodyweight exercise. */
@@ -20,6 +32,22 @@ export function formatLoad(weightKg: number, { isBodyweight }: ExerciseLog): str
 /** Returns `4 × 6 at 72.5 kg`. */
 export function formatPrescription(exercise: ExerciseLog): string {
   return `${exercise.sets.length} × ${exercise.reps} at ${formatLoad(exercise.targetKg, exercise)}`;
+}
+
+export function formatOutcome({ exercise, outcome, failureCount }: LoadChange): string {
+  switch (outcome) {
+    case 'increase':
+      return `Every rep done, ${formatSignedKg(exercise.incrementKg)}`;
+    case 'repeat':
+      return `Short of the plan. Try ${failureCount + 1} of ${FAILURE_LIMIT} is next`;
+    case 'reset':
+      return `Lighter after ${FAILURE_LIMIT} tries, to build up again`;
+  }
+}
+
+/** Returns `Upper / Lower · 4 days`. */
+export function formatProgramName(daysPerWeek: TrainingDays): string {
+  return `${PROGRAMS[daysPerWeek].name} · ${daysPerWeek} days`;
 }
 
 /** Returns `Squat and 5 more lifts`. */

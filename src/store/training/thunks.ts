@@ -36,9 +36,12 @@ export function startSession(): AppThunk {
   };
 }
 
-export function editSet(edit: SetEdit): AppThunk {
+/** Edits a set of the current session and returns the edited session. */
+export function editSet(edit: SetEdit): AppThunk<Session> {
   return (dispatch, getState) => {
-    dispatch(activeSessionChanged(applySetEdit(getDatedSession(getState()), edit)));
+    const session = applySetEdit(getDatedSession(getState()), edit);
+    dispatch(activeSessionChanged(session));
+    return session;
   };
 }
 

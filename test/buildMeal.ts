@@ -1,3 +1,4 @@
+import { CATALOGUE_MEALS } from '../src/domain/meals/catalogue';
 import type { Meal } from '../src/domain/meals/types';
 
 export function buildMeal(overrides: Partial<Meal> = {}): Meal {
@@ -20,4 +21,19 @@ export function buildMeal(overrides: Partial<Meal> = {}): Meal {
     steps: ['Brown the lamb.', 'Cover with sliced potatoes and bake for 40 minutes.'],
     ...overrides,
   };
+}
+
+/** Returns variants of the catalogue meals that share no object with them, as after a launch. */
+export function buildStoredMeals(mealCount: number): Meal[] {
+  return Array.from({ length: mealCount }, (_, index) => {
+    const meal: Meal = JSON.parse(JSON.stringify(CATALOGUE_MEALS[index % CATALOGUE_MEALS.length]));
+    return {
+      ...meal,
+      id: `stored-${index}`,
+      name: `${meal.name} ${index}`,
+      kcal: meal.kcal + (index % 97),
+      source: index % 5 === 0 ? 'user' : 'imported',
+      createdAt: new Date(Date.UTC(2017, 0, 1 + Math.floor(index / 4) * 7)).toISOString(),
+    };
+  });
 }

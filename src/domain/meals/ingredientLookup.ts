@@ -2,7 +2,7 @@ import { normalizeText } from '../common/text';
 import { CATALOGUE_INGREDIENTS, type CatalogueIngredient } from './catalogue';
 import { createTextMatcher, toSearchText } from './searchText';
 
-const MAXIMUM_SUGGESTION_COUNT = 4;
+const MAXIMUM_SUGGESTION_COUNT = 6;
 
 const INGREDIENTS_BY_NAME = new Map(
   CATALOGUE_INGREDIENTS.map(ingredient => [normalizeText(ingredient.name), ingredient]),

@@ -17,15 +17,17 @@ export const INGREDIENT_GRAMS_RULE: NumberInputRule = {
   allowsThousands: true,
 };
 
-export interface MacroCalculation {
+const PLAIN_WATER = /^((hot|cold|warm|boiling|tap) )?water$|^ice( cubes)?$/i;
+
+interface MacroCalculation {
   /** The total of the bundled ingredients that have valid grams, or null if there is none. */
   macros: Macros | null;
-  /** The named ingredients that are not bundled, and so are missing from `macros`. */
+  /** The named ingredients, water aside, that are not bundled and so are missing from `macros`. */
   uncountedNames: string[];
 }
 
 /** Returns the macros of `row`, or null unless it is a bundled ingredient with valid grams. */
-export function calculateRowMacros(row: IngredientInput): Macros | null {
+function calculateRowMacros(row: IngredientInput): Macros | null {
   const ingredient = findCatalogueIngredient(row.name);
   const grams = parseNumberInput(row.grams, INGREDIENT_GRAMS_RULE);
   return ingredient && grams.ok ? scaleMacros(ingredient, grams.value / 100) : null;
@@ -41,7 +43,7 @@ export function calculateFormMacros(rows: readonly IngredientInput[]): MacroCalc
         : null,
     uncountedNames: rows
       .map(row => row.name.trim())
-      .filter(name => name !== '' && !findCatalogueIngredient(name)),
+      .filter(name => name !== '' && !PLAIN_WATER.test(name) && !findCatalogueIngredient(name)),
   };
 }
 

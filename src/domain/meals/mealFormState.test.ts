@@ -55,6 +55,10 @@ describe('macros', () => {
     expect(listUncountedNames(values)).toEqual(['Gran’s chutney']);
   });
 
+  test('do not report water as left out', () => {
+    expect(listUncountedNames(applyActions(setIngredient(0, 'Boiling water', '200')))).toEqual([]);
+  });
+
   test('leave nothing out once they are typed', () => {
     expect(listUncountedNames(applyActions(...ADD_UNKNOWN_INGREDIENT, TYPE_KCAL))).toEqual([]);
   });

@@ -1,9 +1,11 @@
 import { MEAL_TYPES, type Meal } from './types';
 
-/** Returns `meals` newest first. Meals created together keep their order. */
+/** Returns `meals` newest first. Meals created together are in name order. */
 export function sortNewestFirst(meals: readonly Meal[]): Meal[] {
-  return [...meals].sort((first, second) =>
-    compareValues(second.createdAt ?? '', first.createdAt ?? ''),
+  return [...meals].sort(
+    (first, second) =>
+      compareValues(second.createdAt ?? '', first.createdAt ?? '') ||
+      compareValues(first.name, second.name),
   );
 }
 

@@ -58,6 +58,12 @@ describe('query', () => {
     expect(searchIds({ query })).toEqual(expectedIds);
   });
 
+  test.each(['yogurt', 'yogu'])('matches the British spelling of %s', query => {
+    expect(searchIds({ query }, [buildMeal({ id: 'bowl', name: 'Yoghurt bowl' })])).toEqual([
+      'bowl',
+    ]);
+  });
+
   test('requires every word', () => {
     expect(searchIds({ query: 'tomato jam' })).toEqual([]);
   });

@@ -25,78 +25,78 @@ export const DEFAULT_MEAL_FILTERS: MealFilters = {
   sort: 'suggested',
 };
 
-interface SearchEntry {
-  meal: Meal;
-  nameText: string;
-  /** The name and the ingredient names. */
-  fullText: string;
-  density: number | null;
+/** Caches `compute` lazily. Meals are immutable, so a result stays valid while its meal exists. */
+function memoize<Key, Value>(
+  cache: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  return key => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
 }
 
-// Meals are immutable, so an entry stays valid for as long as its meal exists.
-const entryCache = new WeakMap<Meal, SearchEntry>();
-const ingredientTextCache = new Map<string, string>();
-
-function getIngredientText(name: string): string {
-  let text = ingredientTextCache.get(name);
-  if (text === undefined) {
-    text = toSearchText(name);
-    ingredientTextCache.set(name, text);
-  }
-  return text;
-}
-
-function getSearchEntry(meal: Meal): SearchEntry {
-  let entry = entryCache.get(meal);
-  if (!entry) {
-    const nameText = toSearchText(meal.name);
-    const fullText =
-      nameText + meal.ingredients.map(({ name }) => getIngredientText(name)).join('');
-    entry = { meal, nameText, fullText, density: calculateKcalDensity(meal) };
-    entryCache.set(meal, entry);
-  }
-  return entry;
-}
+const getIngredientText = memoize(new Map<string, string>(), toSearchText);
+const getNameText = memoize(new WeakMap<Meal, string>(), meal => toSearchText(meal.name));
+const getFullText = memoize(new WeakMap<Meal, string>(), meal =>
+  meal.ingredients.reduce((text, { name }) => text + getIngredientText(name), getNameText(meal)),
+);
+const getDensity = memoize(new WeakMap<Meal, number>(), meal => calculateKcalDensity(meal) ?? 0);
 
 /** Ascending sort keys. A meal without the figure sorts last. */
-const SORT_KEYS: Record<Exclude<MealSort, 'suggested'>, (entry: SearchEntry) => number | string> = {
-  name: entry => entry.nameText,
-  kcal: entry => -entry.meal.kcal,
-  protein: entry => -entry.meal.proteinG,
-  density: entry => (entry.density === null ? Infinity : -entry.density),
-  cookTime: entry => entry.meal.cookTimeMinutes ?? Infinity,
+const SORT_KEYS: Record<Exclude<MealSort, 'suggested'>, (meal: Meal) => number | string> = {
+  name: getNameText,
+  kcal: meal => -meal.kcal,
+  protein: meal => -meal.proteinG,
+  density: meal => -getDensity(meal),
+  cookTime: meal => meal.cookTimeMinutes ?? Infinity,
 };
 
-/**
- * Returns the `meals` that pass every filter. The `suggested` sort lists name matches before
- * ingredient matches. Ties keep the order of `meals`.
- */
+/** Returns the `meals` that match `query`: those whose name matches first. */
+function filterByQuery(meals: Meal[], query: string): Meal[] {
+  if (query.trim() === '') {
+    return meals;
+  }
+  const matchesQuery = createTextMatcher(query);
+  const nameMatches: Meal[] = [];
+  const ingredientMatches: Meal[] = [];
+  for (const meal of meals) {
+    if (matchesQuery(getNameText(meal))) {
+      nameMatches.push(meal);
+    } else if (matchesQuery(getFullText(meal))) {
+      ingredientMatches.push(meal);
+    }
+  }
+  return [...nameMatches, ...ingredientMatches];
+}
+
+function sortMeals(meals: Meal[], sort: MealSort): Meal[] {
+  if (sort === 'suggested') {
+    return meals;
+  }
+  return meals
+    .map(meal => ({ meal, sortKey: SORT_KEYS[sort](meal) }))
+    .sort((first, second) => compareValues(first.sortKey, second.sortKey))
+    .map(({ meal }) => meal);
+}
+
+/** Returns the `meals` that pass every filter, in the order of `filters.sort`. */
 export function searchMeals(
   meals: readonly Meal[],
   filters: MealFilters,
   favouriteIds: ReadonlySet<string>,
 ): Meal[] {
   const { query, type, source, minimumDensity, isFavouritesOnly, sort } = filters;
-  const matchesQuery = createTextMatcher(query);
-  const getSortKey =
-    sort === 'suggested'
-      ? (entry: SearchEntry) => (matchesQuery(entry.nameText) ? 0 : 1)
-      : SORT_KEYS[sort];
-
-  return meals
-    .filter(
-      meal =>
-        (type === null || meal.type === type) &&
-        (source === null || meal.source === source) &&
-        (!isFavouritesOnly || favouriteIds.has(meal.id)),
-    )
-    .map(getSearchEntry)
-    .filter(
-      entry =>
-        (minimumDensity === null || (entry.density ?? 0) >= minimumDensity) &&
-        matchesQuery(entry.fullText),
-    )
-    .map(entry => ({ meal: entry.meal, sortKey: getSortKey(entry) }))
-    .sort((first, second) => compareValues(first.sortKey, second.sortKey))
-    .map(({ meal }) => meal);
+  const candidates = meals.filter(
+    meal =>
+      (type === null || meal.type === type) &&
+      (source === null || meal.source === source) &&
+      (!isFavouritesOnly || favouriteIds.has(meal.id)) &&
+      (minimumDensity === null || getDensity(meal) >= minimumDensity),
+  );
+  return sortMeals(filterByQuery(candidates, query), sort);
 }

@@ -1,7 +1,8 @@
 import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Meal } from '../../domain/meals/types';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useScreenContentStyle } from '../Screen';
 import { Column } from '../Stack';
 import { MealCard } from './MealCard';
@@ -9,7 +10,6 @@ import { MealSearchControls } from './MealSearchControls';
 import { NoMealResults } from './NoMealResults';
 import { DEFAULT_BROWSER_FILTERS, useMealResults } from './useMealResults';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 const HALF_GAP = SPACING.betweenCards / 2;
 
 interface MealBrowserProps {
@@ -25,7 +25,7 @@ export function MealBrowser({ header, selectedIds, onPressMeal }: MealBrowserPro
   const [filters, setFilters] = useState(DEFAULT_BROWSER_FILTERS);
   const meals = useMealResults(filters, selectedIds);
   const contentStyle = useScreenContentStyle();
-  const hasColumns = useWindowDimensions().fontScale < SINGLE_COLUMN_FONT_SCALE;
+  const hasColumns = !useIsTextLarge();
 
   // The cards get one handler for their lifetime, so a new `onPressMeal` re-renders none of them.
   const onPressMealRef = useRef(onPressMeal);

@@ -15,6 +15,8 @@ import { MealFilterSheet } from './MealFilterSheet';
 import { SORT_LABELS, SOURCE_LABELS } from './mealLabels';
 import { DEFAULT_BROWSER_FILTERS, type BrowserFilters } from './useMealResults';
 
+const MAXIMUM_QUERY_LENGTH = 80;
+
 interface MealSearchControlsProps {
   filters: BrowserFilters;
   resultCount: number;
@@ -67,7 +69,8 @@ export function MealSearchControls(props: MealSearchControlsProps) {
       <TextField
         isLabelHidden
         label="Search meals or ingredients"
-        placeholder="Meal or ingredient"
+        placeholder="Search meals or ingredients"
+        maxLength={MAXIMUM_QUERY_LENGTH}
         value={query}
         onChangeText={text => onChange({ query: text })}
         autoCorrect={false}

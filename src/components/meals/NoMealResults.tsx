@@ -16,7 +16,7 @@ function getContent(filters: BrowserFilters): ComponentProps<typeof EmptyState> 
       images: ['red-heart', 'pancakes', 'burrito'],
       tint: 'dinnerTint',
       title: 'No favourites yet',
-      message: 'Tap the heart on a meal in the Meals tab to keep it here.',
+      message: 'Meals that you give a heart are kept here.',
     };
   }
   if (hasOneFilter && isPickedOnly) {
@@ -30,14 +30,14 @@ function getContent(filters: BrowserFilters): ComponentProps<typeof EmptyState> 
     return {
       images: ['memo', 'cooking', 'kitchen-knife'],
       title: 'No meals of your own yet',
-      message: 'Add one in the Meals tab, or edit a catalogue meal to make it yours.',
+      message: 'Add a meal, or edit a catalogue one to make it yours.',
     };
   }
   if (hasOneFilter && source === 'imported') {
     return {
       images: ['inbox-tray', 'sparkles', 'spaghetti'],
       title: 'No imported meals yet',
-      message: 'When an imported week has new meals in it, they’re kept here.',
+      message: 'New meals from an imported week are kept here.',
     };
   }
   return {

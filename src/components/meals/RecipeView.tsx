@@ -52,7 +52,7 @@ export function RecipeView(props: RecipeViewProps) {
         </Row>
       </View>
       <Column gap={6}>
-        <Row>
+        <Row align="flex-start">
           <AppText role="heading" variant="heading" style={styles.name}>
             {recipe.name}
           </AppText>
@@ -95,7 +95,7 @@ export function RecipeView(props: RecipeViewProps) {
         <Banner
           tone="neutral"
           title={`No ${getMissingPartName(hasIngredients, hasSteps)} yet`}
-          message="Edit this meal in Meals to add what’s missing."
+          message="Add what’s missing by editing the meal."
         />
       )}
     </Column>
@@ -111,5 +111,5 @@ function getMissingPartName(hasIngredients: boolean, hasSteps: boolean): string 
 
 const styles = StyleSheet.create({
   pictureActions: { position: 'absolute', top: 10, left: 10, right: 10 },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 0, alignSelf: 'center' },
 });

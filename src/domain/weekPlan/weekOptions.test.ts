@@ -11,7 +11,7 @@ function listLabels(storedPlans, today) {
 }
 
 function findDefaultWeekStart(storedPlans, today) {
-  return listWeekOptions(storedPlans, today).find(option => option.isDefault)?.plan.weekStart;
+  return listWeekOptions(storedPlans, today).find(option => option.isDefault).plan?.weekStart;
 }
 
 test('lists last week, this week and every upcoming week in order', () => {
@@ -25,6 +25,10 @@ test('lists last week, this week and every upcoming week in order', () => {
 
 test('omits last week once its last day is locked', () => {
   expect(listLabels(plans, '2027-01-13')).not.toContain('Last week');
+});
+
+test('lists an unplanned week after a plan that has just ended', () => {
+  expect(listLabels(plans, '2027-02-01')).toEqual(['Last week', 'This week']);
 });
 
 test('lists a partly overlapped plan until its week ends', () => {

@@ -4,11 +4,14 @@ import { getDayAccess, getWeekEnd, getWeekPlanStatus, listEffectiveDays } from '
 import type { WeekPlan } from './types';
 
 export interface WeekOption {
-  plan: WeekPlan;
+  /** Absent for this week when neither today nor a later day is planned. */
+  plan?: WeekPlan;
   label: string;
   /** True for the plan that covers today or, if none does, the next one to start. */
   isDefault: boolean;
 }
+
+const CURRENT_WEEK_LABEL = 'This week';
 
 /** Returns the plans whose last day can still be changed, earliest first, with distinct labels. */
 export function listWeekOptions(plans: readonly WeekPlan[], today: LocalDate): WeekOption[] {
@@ -25,7 +28,7 @@ export function listWeekOptions(plans: readonly WeekPlan[], today: LocalDate): W
 
   function getLabel(plan: WeekPlan): string {
     if (plan === currentPlan) {
-      return 'This week';
+      return CURRENT_WEEK_LABEL;
     }
     if (plan === nextPlan && countDaysBetween(today, plan.weekStart) <= DAYS_PER_WEEK) {
       return 'Next week';
@@ -33,9 +36,11 @@ export function listWeekOptions(plans: readonly WeekPlan[], today: LocalDate): W
     return plan === lastPlan ? 'Last week' : formatWeekRange(plan.weekStart);
   }
 
-  return openPlans.map(plan => ({
+  const options = openPlans.map(plan => ({
     plan,
     label: getLabel(plan),
     isDefault: plan === (currentPlan ?? nextPlan),
   }));
+  const unplannedWeek = { label: CURRENT_WEEK_LABEL, isDefault: true };
+  return currentPlan || nextPlan ? options : [...options, unplannedWeek];
 }

@@ -1,10 +1,73 @@
-import { Screen } from '../../components/Screen';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Screen, useScreenContentStyle } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { formatWeekRange } from '../../domain/common/formatDate';
+import type { PlanSection, TabParamList } from '../../navigation/routes';
+import { NoPlan } from './NoPlan';
+import { PrepSection } from './PrepSection';
+import { ShoppingSection } from './ShoppingSection';
+import { usePlanSelection } from './usePlanSelection';
+import { WeekSection } from './WeekSection';
 
-export function PlanScreen() {
+const SECTION_OPTIONS: { value: PlanSection; label: string }[] = [
+  { value: 'week', label: 'Week' },
+  { value: 'shopping', label: 'Shopping' },
+  { value: 'prep', label: 'Prep' },
+];
+
+export function PlanScreen({ route }: BottomTabScreenProps<TabParamList, 'Plan'>) {
+  const navigation = useNavigation();
+  const contentStyle = useScreenContentStyle();
+  const { options, plan, section, showPlan, showSection } = usePlanSelection(route.params);
+
+  const buildButton = (
+    <Button
+      compact={!!plan}
+      icon="sparkles"
+      label="Build next week"
+      onPress={() => navigation.navigate('Wizard')}
+    />
+  );
+  const header = plan ? (
+    <>
+      <TabHeader overline={formatWeekRange(plan.weekStart)} title="Plan" trailing={buildButton} />
+      <SegmentedControl
+        label="Plan section"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={showSection}
+      />
+    </>
+  ) : (
+    <TabHeader overline="Meals, shopping and prep" title="Plan" />
+  );
+
   return (
-    <Screen>
-      <TabHeader overline="Helpings" title="Plan" />
+    <Screen header={header} isScrollable={false}>
+      {/* The key resets the scroll position for each section. */}
+      <ScrollView key={section} contentContainerStyle={contentStyle}>
+        {options.length > 1 && (
+          <ChipRow>
+            {options.map(option => (
+              <Chip
+                key={option.label}
+                label={option.label}
+                isSelected={option.plan === plan}
+                onPress={() => showPlan(option.plan?.id)}
+              />
+            ))}
+          </ChipRow>
+        )}
+        {!plan && <NoPlan>{buildButton}</NoPlan>}
+        {plan && section === 'week' && <WeekSection plan={plan} onShowPlan={showPlan} />}
+        {plan && section === 'shopping' && <ShoppingSection key={plan.id} plan={plan} />}
+        {plan && section === 'prep' && <PrepSection plan={plan} />}
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,8 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../domain/common/dates';
+import { sumMacros } from '../../domain/common/macros';
 import { calculateAdherence } from '../../domain/weekPlan/adherence';
 import { findConflictingPlans } from '../../domain/weekPlan/overlaps';
-import { getRecipe, listDayMeals } from '../../domain/weekPlan/plannedMeals';
+import {
+  getRecipe,
+  isEaten,
+  listDayMeals,
+  sumMealMacros,
+} from '../../domain/weekPlan/plannedMeals';
 import { findLastStartedPlan } from '../../domain/weekPlan/recentPlans';
 import {
   buildSchedule,
@@ -36,6 +42,12 @@ export const selectSchedule = createSelector([selectRecentWeekPlans], buildSched
 
 export const selectTodayPlanDay = (state: RootState) =>
   selectSchedule(state).find(day => day.date === selectToday(state));
+
+export const selectTodayEatenMacros = createSelector([selectTodayPlanDay], day =>
+  day
+    ? sumMealMacros(day.plan, listDayMeals(day.plan, day.dayIndex).filter(isEaten))
+    : sumMacros([]),
+);
 
 export const selectNextPlanDay = (state: RootState) =>
   selectSchedule(state).find(day => day.date > selectToday(state));

@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+import { openTab, pressButton } from '../fixtures';
+import type { Scene } from '../scene';
+import { chooseSwapCandidate, getMealButton, openPlanSection, resumeAppAt } from '../steps/week';
+
+type Step = (page: Page) => Promise<unknown>;
+
+const openWeek: Step = page => openTab(page, 'Plan');
+const openShopping: Step = page => openPlanSection(page, 'Shopping');
+const openPrep: Step = page => openPlanSection(page, 'Prep');
+const openDinner: Step = page => getMealButton(page, 'Salmon teriyaki').click();
+const openSwap: Step = page => pressButton(page, /^Swap Salmon teriyaki/);
+const createButtonStep =
+  (name: string | RegExp): Step =>
+  page =>
+    pressButton(page, name);
+const createDayStep =
+  (name: string): Step =>
+  page =>
+    page.getByRole('tab', { name }).click();
+const createScrollStep =
+  (text: string): Step =>
+  page =>
+    page.getByText(text).evaluate(element => element.scrollIntoView({ block: 'center' }));
+
+function createScene(name: string, state: string, ...steps: Step[]): Scene {
+  return {
+    name: `week-${name}`,
+    state,
+    async arrange(page) {
+      for (const step of steps) {
+        await step(page);
+      }
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  createScene('today', 'week-active'),
+  createScene('today-empty', 'onboarded'),
+  createScene('today-ended', 'week-ended'),
+  createScene('today-ending', 'week-ending', createScrollStep('Your plan ends tomorrow')),
+  createScene('today-finished', 'week-finished', createScrollStep('Clean plate!')),
+  createScene('today-long', 'week-long-content'),
+  createScene('today-upcoming', 'week-upcoming'),
+  createScene('today-repeat', 'week-upcoming', createButtonStep('Repeat last week')),
+
+  createScene('plan', 'week-active', openWeek),
+  createScene('plan-empty', 'onboarded', openWeek),
+  createScene('plan-ended', 'week-ended', openWeek),
+  createScene('plan-locked', 'week-active', openWeek, createDayStep('Friday')),
+  createScene('plan-long', 'week-long-content', openWeek),
+  createScene('plan-several', 'week-several', openWeek, createDayStep('Sunday')),
+  createScene('plan-overlapped', 'week-overlapped', openWeek, page =>
+    page.getByRole('radio').first().click(),
+  ),
+  createScene('plan-repeat', 'week-active', openWeek, createButtonStep('Repeat this week')),
+
+  createScene('shopping', 'week-active', openShopping),
+  createScene('shopping-empty', 'week-no-lists', openShopping),
+  createScene(
+    'shopping-finished',
+    'week-finished',
+    openShopping,
+    createScrollStep('That’s everything'),
+  ),
+  createScene('shopping-long', 'week-long-content', openShopping),
+  createScene('shopping-edit', 'week-active', openShopping, createButtonStep('Edit Limes')),
+  createScene(
+    'shopping-errors',
+    'week-active',
+    openShopping,
+    createButtonStep('Add item'),
+    page => page.getByLabel('Quantity').fill('6,5,5'),
+    createButtonStep('Add to list'),
+  ),
+  createScene(
+    'shopping-discard',
+    'week-active',
+    openShopping,
+    createButtonStep('Add item'),
+    page => page.getByLabel('Name').fill('Foil'),
+    createButtonStep('Close'),
+  ),
+
+  createScene('prep', 'week-active', openPrep),
+  createScene('prep-empty', 'week-no-lists', openPrep),
+  createScene('prep-finished', 'week-finished', openPrep, createScrollStep('Prep is finished')),
+
+  createScene('meal', 'week-active', openDinner),
+  createScene('meal-eaten', 'week-finished', openDinner),
+  createScene('meal-locked', 'week-active', openWeek, openDinner),
+  createScene('meal-servings', 'week-active', openDinner, createButtonStep('1 serving planned')),
+  createScene('meal-expired', 'week-several', openDinner, page =>
+    resumeAppAt(page, '2027-03-01T09:00:00Z'),
+  ),
+
+  createScene('swap', 'week-active', openSwap),
+  createScene('swap-no-results', 'week-active', openSwap, page =>
+    page.getByLabel('Search for a swap').fill('xyzzy'),
+  ),
+  createScene('swap-match', 'week-active', openSwap, page =>
+    chooseSwapCandidate(page, 'Beef bolognese'),
+  ),
+  createScene('swap-warning', 'week-active', openSwap, page =>
+    chooseSwapCandidate(page, 'Peanut butter banana toast'),
+  ),
+  createScene(
+    'swap-into-plan',
+    'week-round-figures',
+    page => openTab(page, 'Meals'),
+    createButtonStep(/Light pasta/),
+    createButtonStep('Swap into plan'),
+  ),
+];

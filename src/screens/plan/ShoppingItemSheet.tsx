@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useShowToast } from '../../components/Toast';
+import {
+  EMPTY_SHOPPING_FORM,
+  parseShoppingForm,
+  toShoppingForm,
+} from '../../domain/weekPlan/shoppingForm';
+import type { ShoppingItem, WeekPlan } from '../../domain/weekPlan/types';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import {
+  addShoppingItem,
+  editShoppingItem,
+  removeShoppingItem,
+  restoreShoppingItem,
+} from '../../store/weekPlans/checklistThunks';
+import { ShoppingItemForm } from './ShoppingItemForm';
+
+interface ShoppingItemSheetProps {
+  plan: WeekPlan;
+  /** The manual item to edit. The sheet adds one when absent. */
+  item?: ShoppingItem;
+  onClose: () => void;
+}
+
+export function ShoppingItemSheet({ plan, item, onClose }: ShoppingItemSheetProps) {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const initialForm = item ? toShoppingForm(item) : EMPTY_SHOPPING_FORM;
+  const [form, setForm] = useState(initialForm);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const result = parseShoppingForm(form, plan.currency);
+
+  function saveItem() {
+    setIsSubmitted(true);
+    if (!result.ok) {
+      return;
+    }
+    const { fields } = result;
+    if (item) {
+      dispatch(editShoppingItem(plan.id, item.id, fields));
+    } else {
+      dispatch(addShoppingItem(plan.id, fields));
+      showToast({ message: `Added ${fields.name} to ${fields.aisle}` });
+    }
+    onClose();
+  }
+
+  function removeItem(removedItem: ShoppingItem) {
+    const index = plan.shopping.findIndex(({ id }) => id === removedItem.id);
+    dispatch(removeShoppingItem(plan.id, removedItem.id));
+    onClose();
+    showToast({
+      message: `Removed ${removedItem.name}`,
+      action: {
+        label: 'Undo',
+        onPress: () => dispatch(restoreShoppingItem(plan.id, removedItem, index)),
+      },
+    });
+  }
+
+  if (isConfirmingDiscard) {
+    const resumeEditing = () => setIsConfirmingDiscard(false);
+    const footer = (
+      <>
+        <Button fill variant="secondary" label="Keep editing" onPress={resumeEditing} />
+        <Button fill variant="danger" label="Discard" onPress={onClose} />
+      </>
+    );
+    return (
+      <Sheet title="Discard changes?" footer={footer} onClose={resumeEditing}>
+        <AppText color="secondaryText">What you typed hasn’t been saved.</AppText>
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <>
+      {item && <Button variant="danger" label="Remove" onPress={() => removeItem(item)} />}
+      <Button fill label={item ? 'Save' : 'Add to list'} onPress={saveItem} />
+    </>
+  );
+  return (
+    <Sheet
+      title={item ? 'Edit item' : 'Add item'}
+      footer={footer}
+      onClose={shallowEqual(form, initialForm) ? onClose : () => setIsConfirmingDiscard(true)}
+    >
+      <ShoppingItemForm
+        plan={plan}
+        form={form}
+        errors={isSubmitted && !result.ok ? result.errors : {}}
+        onChange={setForm}
+        onSubmit={saveItem}
+      />
+    </Sheet>
+  );
+}

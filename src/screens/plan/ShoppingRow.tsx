@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CheckCircle } from '../../components/Checkbox';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import { BUTTON_HEIGHT, SPACING } from '../../constants/layout';
+import { formatMoney } from '../../domain/common/money';
+import { formatQuantity } from '../../domain/weekPlan/shoppingSummary';
+import type { ShoppingItem } from '../../domain/weekPlan/types';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { toggleShoppingItem } from '../../store/weekPlans/checklistThunks';
+
+interface ShoppingRowProps {
+  weekPlanId: string;
+  item: ShoppingItem;
+  currency: string;
+  onEdit: (item: ShoppingItem) => void;
+}
+
+export const ShoppingRow = memo(function ShoppingRowView(props: ShoppingRowProps) {
+  const { weekPlanId, item, currency, onEdit } = props;
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const color = item.checked ? 'secondaryText' : 'primaryText';
+  const details = [formatQuantity(item), item.manual && 'Manual'].filter(Boolean).join(' · ');
+
+  function toggleItem() {
+    haptics.play('selection');
+    dispatch(toggleShoppingItem(weekPlanId, item.id));
+  }
+
+  return (
+    <Row gap={0}>
+      <Touchable
+        role="checkbox"
+        aria-checked={item.checked}
+        onPress={toggleItem}
+        style={styles.row}
+      >
+        <CheckCircle isChecked={item.checked} />
+        <Column fill>
+          <AppText variant="label" color={color} style={item.checked && styles.checkedName}>
+            {item.name}
+          </AppText>
+          {details !== '' && (
+            <AppText variant="small" color="secondaryText">
+              {details}
+            </AppText>
+          )}
+        </Column>
+        {item.price === null ? (
+          <AppText variant="small" color="secondaryText">
+            No price
+          </AppText>
+        ) : (
+          <AppText variant="label" color={color}>
+            {formatMoney(item.price, currency)}
+          </AppText>
+        )}
+      </Touchable>
+      {item.manual && (
+        <IconButton
+          plain
+          icon="create-outline"
+          color="brand"
+          label={`Edit ${item.name}`}
+          onPress={() => onEdit(item)}
+          style={styles.editButton}
+        />
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.betweenCards,
+    paddingVertical: SPACING.small,
+  },
+  checkedName: { textDecorationLine: 'line-through' },
+  editButton: { marginRight: -SPACING.betweenCards },
+});

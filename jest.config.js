@@ -9,7 +9,7 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 30000,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

@@ -76,3 +76,8 @@ select {
   opacity: 0;
   cursor: pointer;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -4,8 +4,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { StorageBanner } from './components/storage/StorageBanner';
 import { ToastProvider } from './components/Toast';
 import { DARK_COLORS } from './constants/colors';
+import { useDayRefresh } from './hooks/useDayRefresh';
+import { useReminderSync } from './hooks/useReminderSync';
 import { ServicesContext } from './hooks/useServices';
 import { ColorsContext, createThemedStyles, useSystemColors } from './hooks/useTheme';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -13,6 +16,13 @@ import type { Services } from './services/types';
 import { openAppStore } from './storage/openAppStore';
 import type { AppStore } from './store/createAppStore';
 import { wizardClosed } from './store/wizard/wizardSlice';
+
+/** Renders nothing, so that its state changes do not re-render the screens. */
+function BackgroundTasks() {
+  useDayRefresh();
+  useReminderSync();
+  return null;
+}
 
 /** Shows the screen background, which continues the launch screen, until the store has loaded. */
 function AppContent({ services }: { services: Services }) {
@@ -28,9 +38,11 @@ function AppContent({ services }: { services: Services }) {
       {store && (
         <StoreProvider store={store}>
           <ErrorBoundary onRetry={() => store.dispatch(wizardClosed())}>
+            <StorageBanner />
             {/* A second provider measures the insets that remain below the banner. */}
             <SafeAreaProvider>
               <ToastProvider>
+                <BackgroundTasks />
                 <RootNavigator />
               </ToastProvider>
             </SafeAreaProvider>

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
 import { refreshDay } from '../store/today/refreshDay';
+import { useAppResume } from './useAppResume';
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
 
@@ -10,30 +10,18 @@ import { useServices } from './useServices';
 export function useDayRefresh(): void {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
+  const [refreshedAt, setRefreshedAt] = useState(() => clock.getNow());
+
+  const refreshAndReschedule = useCallback(() => {
+    dispatch(refreshDay());
+    setRefreshedAt(clock.getNow());
+  }, [clock, dispatch]);
+
+  useAppResume(refreshAndReschedule);
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-
-    function scheduleMidnightRefresh() {
-      const now = clock.getNow();
-      timer = setTimeout(refreshAndReschedule, +startOfDay(addDays(now, 1)) - +now);
-    }
-
-    function refreshAndReschedule() {
-      clearTimeout(timer);
-      dispatch(refreshDay());
-      scheduleMidnightRefresh();
-    }
-
-    scheduleMidnightRefresh();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        refreshAndReschedule();
-      }
-    });
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [clock, dispatch]);
+    const nextMidnight = startOfDay(addDays(refreshedAt, 1));
+    const timer = setTimeout(refreshAndReschedule, nextMidnight.getTime() - refreshedAt.getTime());
+    return () => clearTimeout(timer);
+  }, [refreshAndReschedule, refreshedAt]);
 }

@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { DARK_COLORS } from '../constants/colors';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useDayRefresh } from '../hooks/useDayRefresh';
 import { useColors } from '../hooks/useTheme';
 import { MealDetailScreen } from '../screens/meals/MealDetailScreen';
 import { MealFormScreen } from '../screens/meals/MealFormScreen';
@@ -44,7 +43,6 @@ export function RootNavigator() {
   const isOnboarded = useAppSelector(selectIsOnboarded);
   // Read without a subscription, since `initialState` applies only to the first render.
   const wasWizardOpen = useStore<RootState>().getState().wizard.isOpen;
-  useDayRefresh();
 
   return (
     <NavigationContainer

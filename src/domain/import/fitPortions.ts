@@ -1,8 +1,8 @@
 import type { Macros } from '../common/macros';
-import { roundToDecimals } from '../common/numbers';
+import { roundToDecimals, sumBy } from '../common/numbers';
 import { MAXIMUM_SERVINGS } from '../reply/limits';
 import type { Portion } from '../weekPlan/plannedMeals';
-import { checkDays, sumPortions } from './checkWeek';
+import { checkDays } from './checkWeek';
 
 const SERVING_STEP = 0.25;
 const FIT_TOLERANCE = 0.05;
@@ -21,30 +21,36 @@ function listSingleSteps(portions: Portion[]): Portion[][] {
   );
 }
 
-function findMinimum<Item>(items: Item[], getCost: (item: Item) => number): Item | undefined {
-  const costs = items.map(getCost);
-  return items[costs.indexOf(Math.min(...costs))];
-}
-
 /**
- * Takes the step that gets closest to `targetKcal` until the day is within tolerance, which needs
- * the fewest steps. A day that cannot get there is left as close as it came.
+ * Takes the step that gets closest to `targetKcal` until one step can end within tolerance, which
+ * needs the fewest steps. That last step goes to the meal that has changed least. A day that
+ * cannot get within tolerance is left as close as it came.
  */
-function fitDay(portions: Portion[], targetKcal: number): Portion[] {
-  const getMiss = (candidate: Portion[]) => Math.abs(sumPortions(candidate).kcal - targetKcal);
-  const currentMiss = getMiss(portions);
-  if (currentMiss <= targetKcal * FIT_TOLERANCE) {
-    return portions;
-  }
-  const findBest = (candidates: Portion[][]) =>
-    findMinimum(
-      candidates.filter(candidate => getMiss(candidate) < currentMiss),
-      getMiss,
+function fitDay(portions: Portion[], targetKcal: number, originalPortions = portions): Portion[] {
+  const getMiss = (candidate: Portion[]) =>
+    Math.abs(sumBy(candidate, ({ recipe, servings }) => recipe.kcal * servings) - targetKcal);
+  const getLargestChange = (candidate: Portion[]) =>
+    Math.max(
+      ...candidate.map(({ servings }, index) =>
+        Math.abs(servings - originalPortions[index]!.servings),
+      ),
     );
+  const isCloser = (candidate: Portion[]) => getMiss(candidate) < getMiss(portions);
+
   const singleSteps = listSingleSteps(portions);
   // When every single step overshoots, one meal up and another down can still get closer.
-  const closerPortions = findBest(singleSteps) ?? findBest(singleSteps.flatMap(listSingleSteps));
-  return closerPortions ? fitDay(closerPortions, targetKcal) : portions;
+  const steps = singleSteps.some(isCloser) ? singleSteps : singleSteps.flatMap(listSingleSteps);
+  const candidates = steps
+    .filter(isCloser)
+    .sort((first, second) => getMiss(first) - getMiss(second));
+  const [fittingPortions] = candidates
+    .filter(candidate => getMiss(candidate) <= targetKcal * FIT_TOLERANCE)
+    .sort((first, second) => getLargestChange(first) - getLargestChange(second));
+  const [closestPortions] = candidates;
+  return (
+    fittingPortions ??
+    (closestPortions ? fitDay(closestPortions, targetKcal, originalPortions) : portions)
+  );
 }
 
 /** Adjusts the servings of the days that are more than 10% off, to within 5% of the kcal target. */

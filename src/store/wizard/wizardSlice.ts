@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../domain/common/dates';
 import type { WizardDraft, WizardStep } from '../../domain/wizard/types';
+import { mealEdited } from '../meals/mealsSlice';
 
 const initialState: WizardDraft = {
   isOpen: false,
@@ -33,6 +34,14 @@ export const wizardSlice = createSlice({
       draft.replyText = action.payload;
     },
     wizardFinished: draft => ({ ...initialState, selectedMealIds: draft.selectedMealIds }),
+  },
+  extraReducers(builder) {
+    // Editing a catalogue meal saves a copy under a new id, which takes its place.
+    builder.addCase(mealEdited, (draft, { payload: { previousMealId, meal } }) => {
+      draft.selectedMealIds = draft.selectedMealIds.map(id =>
+        id === previousMealId ? meal.id : id,
+      );
+    });
   },
 });
 

@@ -1,0 +1,70 @@
+import { buildPortion } from '../../../test/buildPortion';
+import { CATALOGUE_INGREDIENTS } from '../meals/catalogue';
+import { findUncoveredIngredients, listExtraIngredients } from './weekIngredients';
+
+function buildPortionOf(name, grams = 100, servings = 1) {
+  return buildPortion(500, { ingredients: [{ name, grams, aisle: 'Pantry' }] }, servings);
+}
+
+function findUncovered(portion, lineNames) {
+  return findUncoveredIngredients(
+    [[portion]],
+    lineNames.map(name => ({ name })),
+  );
+}
+
+test.each([
+  ['Banana, peeled', 'Bananas'],
+  ['Chicken thigh, raw', 'Boneless skinless chicken thighs (family pack)'],
+  ['Beef mince, 10% fat, raw', 'Lean ground beef'],
+  ['Greek yoghurt', 'Plain Greek yogurt'],
+  ['Courgette', 'Zucchini'],
+  ['Spaghetti, dry', 'Pasta'],
+  ['Lime juice', 'Limes'],
+  ['Tomato purée', 'TOMATO PASTE'],
+  ['Potatoes, raw', 'Russet potato'],
+  ['Strawberries', 'Strawberry punnet'],
+  ['Whey protein', 'Vanilla protein powder'],
+])('%s is covered by %s', (name, lineName) => {
+  expect(findUncovered(buildPortionOf(name), [lineName])).toEqual([]);
+});
+
+test.each([
+  ['Peanut butter', 'Butter'],
+  ['Whole milk', 'Coconut milk'],
+  ['Chicken breast, raw', 'Chicken stock cubes'],
+  ['Sweet potato, raw', 'Potatoes'],
+  ['Peas, frozen', 'Frozen blueberries'],
+])('%s is not covered by %s', (name, lineName) => {
+  expect(findUncovered(buildPortionOf(name), [lineName])).toHaveLength(1);
+});
+
+test('of the bundled ingredients, an empty list covers only the staples', () => {
+  const covered = CATALOGUE_INGREDIENTS.filter(
+    ({ name }) => findUncovered(buildPortionOf(name), []).length === 0,
+  );
+  expect(covered.map(({ name }) => name).sort()).toEqual(['Black pepper', 'Salt', 'Water']);
+});
+
+test('a few grams of seasoning are not reported', () => {
+  expect(findUncovered(buildPortionOf('Paprika', 5), [])).toEqual([]);
+});
+
+test('an uncovered ingredient is reported with the week’s total', () => {
+  const days = [[buildPortionOf('Rice', 100, 1.5)], [buildPortionOf('rice')]];
+  expect(findUncoveredIngredients(days, [])).toMatchObject([{ grams: 250 }]);
+});
+
+test('the extra amount is the net increase over the week', () => {
+  const originalDays = [[buildPortionOf('Rice')], [buildPortionOf('Rice')]];
+  const fittedDays = [[buildPortionOf('Rice', 100, 1.5)], [buildPortionOf('Rice', 100, 0.75)]];
+  expect(listExtraIngredients(originalDays, fittedDays)).toEqual([
+    { name: 'Rice', grams: 25, aisle: 'Pantry' },
+  ]);
+});
+
+test('a smaller portion adds nothing', () => {
+  expect(
+    listExtraIngredients([[buildPortionOf('Rice')]], [[buildPortionOf('Rice', 100, 0.5)]]),
+  ).toEqual([]);
+});

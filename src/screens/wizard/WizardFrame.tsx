@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StepFrame } from '../../components/StepFrame';
+import { WIZARD_STEPS, type WizardStep } from '../../domain/wizard/types';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { stepChanged } from '../../store/wizard/wizardSlice';
+
+interface WizardFrameProps {
+  step: WizardStep;
+  footer: ReactNode;
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Closing keeps the draft, so it asks no question. */
+export function WizardFrame({ step, ...frameProps }: WizardFrameProps) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const stepIndex = WIZARD_STEPS.indexOf(step);
+  const previousStep = WIZARD_STEPS[stepIndex - 1];
+  const closeWizard = () => navigation.goBack();
+  return (
+    <StepFrame
+      stepIndex={stepIndex}
+      stepCount={WIZARD_STEPS.length}
+      onBack={previousStep ? () => dispatch(stepChanged(previousStep)) : closeWizard}
+      onClose={previousStep && closeWizard}
+      {...frameProps}
+    />
+  );
+}

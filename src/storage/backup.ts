@@ -88,14 +88,14 @@ export function parseBackup(text: string): BackupResult {
   if (json === '') {
     return { ok: false, error: { code: 'empty' } };
   }
+  if (!isBackupText(json)) {
+    return { ok: false, error: { code: 'foreign' } };
+  }
   let value: unknown;
   try {
     value = JSON.parse(json);
   } catch {
-    return { ok: false, error: { code: isBackupText(json) ? 'truncated' : 'foreign' } };
-  }
-  if (!isBackupText(json)) {
-    return { ok: false, error: { code: 'foreign' } };
+    return { ok: false, error: { code: 'truncated' } };
   }
   if ((headerSchema.safeParse(value).data?.formatVersion ?? 0) > FORMAT_VERSION) {
     return { ok: false, error: { code: 'newerVersion' } };

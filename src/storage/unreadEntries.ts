@@ -15,15 +15,15 @@ export async function readUnreadEntries(
 
 /**
  * Returns a backup's unread `entries` under new dataset ids, so that writing them overwrites
- * nothing. Returns no entries if storage already holds all of them.
+ * nothing. Returns no entries if storage already holds all of them as unread data.
  */
 export async function prepareUnreadEntries(
   storage: KeyValueStorage,
+  dataset: Dataset,
   entries: Record<string, string>,
 ): Promise<Record<string, string>> {
-  const keys = Object.keys(entries);
-  const storedValues = await readKeys(storage, keys).catch(() => null);
-  if (keys.every(key => storedValues?.[key] === entries[key])) {
+  const storedEntries = await readUnreadEntries(storage, dataset).catch(() => null);
+  if (Object.keys(entries).every(key => storedEntries?.[key] === entries[key])) {
     return {};
   }
   const idPrefix = nanoid();

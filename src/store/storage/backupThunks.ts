@@ -1,5 +1,5 @@
-import { toLocalDate } from '../../domain/common/dates';
-import { MAXIMUM_REPLY_LENGTH } from '../../domain/reply/limits';
+import { toLocalDate, type LocalDate } from '../../domain/common/dates';
+import { parseReply } from '../../domain/reply/parseReply';
 import {
   convertBackupToState,
   MAXIMUM_BACKUP_BYTES,
@@ -13,6 +13,7 @@ import { findChanges } from '../../storage/findChanges';
 import { prepareUnreadEntries, readUnreadEntries } from '../../storage/unreadEntries';
 import type { AppThunk } from '../createAppStore';
 import { refreshDay } from '../today/refreshDay';
+import { selectToday } from '../today/todaySlice';
 
 export type ExportResult =
   'saved' | 'savedWithoutUnreadData' | 'cancelled' | 'writeFailed' | 'offerFailed';
@@ -45,18 +46,15 @@ export function exportBackup(): AppThunk<Promise<ExportResult>> {
   };
 }
 
-/** Also true for a reply that the wizard would reject, as long as it is recognisably one. */
-function isReplyText(text: string): boolean {
-  if (text.length > MAXIMUM_REPLY_LENGTH) {
-    return false;
-  }
+/** The key test recognises a reply that is truncated or breaks the import rules. */
+function isReplyText(text: string, weekStart: LocalDate): boolean {
   const hasReplyKeys = text.includes('"days"') && text.includes('"meals"');
-  return hasReplyKeys;
+  return hasReplyKeys || parseReply(text, { currency: 'USD', weekStart }).ok;
 }
 
 /** Lets the user pick a file and validates it. Changes nothing. Resolves to null if cancelled. */
 export function pickBackup(): AppThunk<Promise<PickResult | null>> {
-  return async (_dispatch, _getState, { filePicker }) => {
+  return async (_dispatch, getState, { filePicker }) => {
     const file = await filePicker.pickTextFile(MAXIMUM_BACKUP_BYTES).catch(() => null);
     if (file?.status === 'cancelled') {
       return null;
@@ -66,7 +64,9 @@ export function pickBackup(): AppThunk<Promise<PickResult | null>> {
     }
     const result = parseBackup(file.text);
     const isForeign = !result.ok && result.error.code === 'foreign';
-    return isForeign && isReplyText(file.text) ? { ok: false, error: { code: 'reply' } } : result;
+    return isForeign && isReplyText(file.text, selectToday(getState()))
+      ? { ok: false, error: { code: 'reply' } }
+      : result;
   };
 }
 
@@ -75,7 +75,7 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<void>> {
   return (dispatch, _getState, dependencies) => {
     const { persistence, storage } = dependencies;
     return persistence.runExclusively(async ({ dataset, state, unsavedChanges }) => {
-      const unreadEntries = await prepareUnreadEntries(storage, backup.unreadEntries);
+      const unreadEntries = await prepareUnreadEntries(storage, dataset, backup.unreadEntries);
       const hasUnreadData = state.storage.hasUnreadData || Object.keys(unreadEntries).length > 0;
       const restoredState = {
         ...convertBackupToState(backup),

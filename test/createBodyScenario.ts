@@ -1,14 +1,11 @@
 import { addDays, type LocalDate } from '../src/domain/common/dates';
 import type { Profile } from '../src/domain/profile/types';
-import { createAppStore } from '../src/store/createAppStore';
+import { selectProfile } from '../src/store/profile/profileSlice';
 import { selectActivePhase, selectCurrentTargets } from '../src/store/route/selectors';
-import { completeOnboarding } from '../src/store/route/thunks';
-import { refreshDay } from '../src/store/today/refreshDay';
 import { saveWeighIn } from '../src/store/weighIns/thunks';
-import { buildProfile } from './buildProfile';
-import { createFakeServices } from './fakeServices';
+import { createOnboardedStore } from './createOnboardedStore';
 
-interface BodyScenarioOptions extends Partial<Profile> {
+export interface BodyScenarioOptions extends Partial<Profile> {
   startDate?: LocalDate;
   weightKg?: number;
 }
@@ -16,17 +13,9 @@ interface BodyScenarioOptions extends Partial<Profile> {
 /** Onboards a user in a real store. A `dayIndex` counts days from `startDate`, a Monday by default. */
 export function createBodyScenario(options: BodyScenarioOptions = {}) {
   const { startDate = '2027-01-11', weightKg = 65, ...profileOverrides } = options;
-  const services = createFakeServices(`${startDate}T09:00`);
-  const store = createAppStore(services);
-  const profile = buildProfile(profileOverrides);
-  store.dispatch(completeOnboarding(profile, weightKg));
-
+  const { store, advanceToDate } = createOnboardedStore(startDate, profileOverrides, weightKg);
   const getDate = (dayIndex: number) => addDays(startDate, dayIndex);
-
-  function openApp(dayIndex: number) {
-    services.clock.setNow(`${getDate(dayIndex)}T09:00`);
-    store.dispatch(refreshDay());
-  }
+  const openApp = (dayIndex: number) => advanceToDate(getDate(dayIndex));
 
   /** Saves a weigh-in for `dayIndex` without moving the clock. */
   function saveWeight(dayIndex: number, savedWeightKg: number) {
@@ -43,7 +32,7 @@ export function createBodyScenario(options: BodyScenarioOptions = {}) {
 
   return {
     ...store,
-    profile,
+    profile: selectProfile(store.getState()),
     getDate,
     openApp,
     saveWeight,
@@ -53,7 +42,6 @@ export function createBodyScenario(options: BodyScenarioOptions = {}) {
     getTargets: () => selectCurrentTargets(store.getState()),
   };
 }
-export type BodyScenario = ReturnType<typeof createBodyScenario>;
 
 /** Returns the integers from `first` to `last`, both inclusive. */
 export function listDays(first: number, last: number, step = 1): number[] {

@@ -1,4 +1,4 @@
-import { describePhaseDates, describePhaseWeights } from './describePhase';
+import { describeGoal, describePhaseDates, describePhaseWeights } from './describePhase';
 import { planRoute } from './planRoute';
 
 const TODAY = '2027-01-11';
@@ -22,5 +22,15 @@ describe('describePhaseWeights', () => {
 
   it('shows the actual end weight of a done phase', () => {
     expect(describePhaseWeights({ ...phases[0], endWeightKg: 69 })).toBe('65.0 → 69.0 kg');
+  });
+});
+
+describe('describeGoal', () => {
+  it('names the estimated month', () => {
+    expect(describeGoal(phases)).toBe('Goal 75 kg · around May 2028');
+  });
+
+  it('names no date once the goal is reached', () => {
+    expect(describeGoal([{ ...phases.at(-1), status: 'active' }])).toBe('Maintaining 75 kg');
   });
 });

@@ -1,5 +1,6 @@
 import { getYear, type LocalDate } from '../common/dates';
 import { formatDate } from '../common/formatDate';
+import { formatNumber } from '../common/formatNumber';
 import { formatWeight, formatWeightValue } from '../weight/formatWeight';
 import type { Phase } from './types';
 
@@ -26,4 +27,13 @@ export function describePhaseDates({ startDate, estEndDate }: Phase, today: Loca
     ? formatNearDate(estEndDate, today)
     : formatDate(estEndDate, 'dayMonthYear');
   return `${formatNearDate(startDate, estEndDate)} – ${end}`;
+}
+
+/** Returns `Goal 75 kg · around May 2028`, or `Maintaining 75 kg` once the goal is reached. */
+export function describeGoal(phases: readonly Phase[]): string {
+  const { status, startDate, targetWeightKg } = phases.at(-1)!;
+  const goal = `${formatNumber(targetWeightKg, 1)} kg`;
+  return status === 'active'
+    ? `Maintaining ${goal}`
+    : `Goal ${goal} · around ${formatDate(startDate, 'shortMonthYear')}`;
 }

@@ -82,9 +82,14 @@ export interface TargetsChange {
   advice: string | null;
 }
 
+/** Rounds down, so that an adherence under 80% never reads as 80%. */
+export function toWholePercent(adherence: number): number {
+  return Math.floor(roundToDecimals(adherence * 100, 6));
+}
+
 function getAdherenceAdvice({ adherence }: Targets): string | null {
   return adherence !== null && adherence < LOW_ADHERENCE
-    ? `You ticked ${Math.floor(roundToDecimals(adherence * 100, 6))}% of that week’s meals. A new target only works once you reach it.`
+    ? `You ticked ${toWholePercent(adherence)}% of that week’s meals. A new target only works once you reach it.`
     : null;
 }
 

@@ -2,7 +2,7 @@ import { getYear, type LocalDate } from '../common/dates';
 import type { WeighIn, WeighInsByYear } from '../route/types';
 
 /** Returns the years that have weigh-ins, in ascending order. */
-export function getWeighInYears(weighIns: WeighInsByYear): number[] {
+function getWeighInYears(weighIns: WeighInsByYear): number[] {
   return Object.keys(weighIns)
     .map(Number)
     .sort((first, second) => first - second);
@@ -61,6 +61,12 @@ export function findLatestWeighIn(
     }
   }
   return undefined;
+}
+
+export function listNewestFirst(weighIns: WeighInsByYear): WeighIn[] {
+  return getWeighInYears(weighIns)
+    .flatMap(year => weighIns[year] ?? [])
+    .reverse();
 }
 
 export function countWeighIns(weighIns: WeighInsByYear): number {

@@ -1,10 +1,21 @@
+import { useMemo } from 'react';
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/ScreenHeader';
+import { StackHeader } from '../../components/ScreenHeader';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectTargetsHistory } from '../../store/route/selectors';
+import { MonthlyList } from './MonthlyList';
+import { TargetsRow } from './TargetsRow';
 
 export function TargetHistoryScreen() {
+  const history = useAppSelector(selectTargetsHistory);
+  const newestFirst = useMemo(() => [...history].reverse(), [history]);
   return (
-    <Screen>
-      <TabHeader overline="Helpings" title="TargetHistory" />
+    <Screen isScrollable={false} header={<StackHeader title="Target changes" />}>
+      <MonthlyList
+        items={newestFirst}
+        getDate={targets => targets.effectiveFrom}
+        renderRow={(targets, previous) => <TargetsRow targets={targets} previous={previous} />}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,53 @@
+import { Row } from '../../components/Stack';
+import { StatTile } from '../../components/StatTile';
+import { SPACING } from '../../constants/layout';
+import { formatSignedNumber } from '../../domain/common/formatNumber';
+import { calculatePlannedWeeklyKg, type Pace } from '../../domain/targets/pace';
+import { toWholePercent } from '../../domain/targets/describeTargetsChange';
+import { useAppSelector } from '../../hooks/useAppStore';
+import {
+  selectActivePhase,
+  selectCurrentWeightKg,
+  selectWeeklyRate,
+} from '../../store/route/selectors';
+import { selectAdherence } from '../../store/weekPlans/selectors';
+
+const PACE_LABELS: Record<Pace, string> = { slow: 'too slow', onPace: 'on pace', fast: 'too fast' };
+
+function WeeklyRateTile() {
+  const rate = useAppSelector(selectWeeklyRate);
+  const phase = useAppSelector(selectActivePhase);
+  const weightKg = useAppSelector(selectCurrentWeightKg);
+  const plan =
+    phase.type === 'maintain'
+      ? 'Plan: hold steady'
+      : `Plan: ${formatSignedNumber(calculatePlannedWeeklyKg(phase, weightKg), 2)} kg`;
+  if (!rate) {
+    return <StatTile value="No rate yet" caption={`Weigh in for a week\n${plan}`} />;
+  }
+  const pace = rate.pace ? ` · ${PACE_LABELS[rate.pace]}` : '';
+  return (
+    <StatTile
+      value={`${formatSignedNumber(rate.weeklyKg, 2)} kg`}
+      caption={`a week${pace}\n${plan}`}
+    />
+  );
+}
+
+function AdherenceTile() {
+  const adherence = useAppSelector(selectAdherence);
+  return adherence === null ? (
+    <StatTile value="No meals yet" caption="Tick planned meals to see your share" />
+  ) : (
+    <StatTile value={`${toWholePercent(adherence)}%`} caption={'of meals eaten\nLast 7 days'} />
+  );
+}
+
+export function ProgressFigures() {
+  return (
+    <Row wrap align="stretch" gap={SPACING.betweenCards}>
+      <WeeklyRateTile />
+      <AdherenceTile />
+    </Row>
+  );
+}

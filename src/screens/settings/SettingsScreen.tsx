@@ -1,12 +1,17 @@
+import { RemindersSection } from '../../components/reminders/RemindersSection';
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/ScreenHeader';
+import { StackHeader } from '../../components/ScreenHeader';
 import { DataSection } from '../../components/storage/DataSection';
+import { AboutSection } from './AboutSection';
+import { ProfileSection } from './ProfileSection';
 
 export function SettingsScreen() {
   return (
-    <Screen>
-      <TabHeader overline="Helpings" title="Settings" />
+    <Screen header={<StackHeader title="Settings" />}>
+      <ProfileSection />
+      <RemindersSection />
       <DataSection />
+      <AboutSection />
     </Screen>
   );
 }

@@ -1,0 +1,21 @@
+import type { LocalDate } from '../common/dates';
+import { formatDate } from '../common/formatDate';
+import { formatNumber } from '../common/formatNumber';
+import type { GoalInput } from '../route/limits';
+import { getGoalDate } from '../route/phases';
+import { planRoute } from '../route/planRoute';
+
+/** Returns the change of weight and its estimated date, for display while the goal is chosen. */
+export function describeGoal(goal: GoalInput, today: LocalDate): { title: string; detail: string } {
+  const changeKg = goal.goalWeightKg - goal.weightKg;
+  const amount = `${formatNumber(Math.abs(changeKg), 2)} kg`;
+  const phases = planRoute({ ...goal, startDate: today });
+  if (phases.length === 1) {
+    return { title: 'Stay where you are', detail: 'You’ll eat to hold your weight.' };
+  }
+  const detail = `At a steady pace, around ${formatDate(getGoalDate(phases), 'monthYear')}.`;
+  if (changeKg === 0) {
+    return { title: 'Same weight, leaner', detail };
+  }
+  return { title: `${changeKg > 0 ? 'Gain' : 'Lose'} ${amount}`, detail };
+}

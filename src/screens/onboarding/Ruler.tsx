@@ -1,0 +1,134 @@
+import { memo, useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { AppText } from '../../components/AppText';
+import { RADIUS } from '../../constants/layout';
+import { clamp } from '../../domain/common/numbers';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { createThemedStyles } from '../../hooks/useTheme';
+
+const TICK_SPACING = 12;
+const LABEL_INTERVAL = 5;
+const LABEL_WIDTH = 48;
+
+interface RulerRange {
+  minimum: number;
+  maximum: number;
+}
+
+const Ticks = memo(function TickList({ minimum, maximum }: RulerRange) {
+  const styles = useStyles();
+  const values = Array.from({ length: maximum - minimum + 1 }, (_, index) => minimum + index);
+  return values.map(value =>
+    value % LABEL_INTERVAL === 0 ? (
+      <View key={value} style={[styles.tick, styles.majorTick]}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
+          {value}
+        </AppText>
+      </View>
+    ) : (
+      <View key={value} style={styles.tick} />
+    ),
+  );
+});
+
+interface RulerProps extends RulerRange {
+  /** Null leaves the ruler where it is. */
+  value: number | null;
+  /** Called with an integer when scrolling brings another tick under the needle. */
+  onChange: (value: number) => void;
+}
+
+/** Hidden from screen readers, which use the text input beside it. */
+export function Ruler({ minimum, maximum, value, onChange }: RulerProps) {
+  const styles = useStyles();
+  const [width, handleLayout] = useLayoutWidth();
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The value under the needle. It distinguishes a typed `value` from one that scrolling produced.
+  const needleValueRef = useRef<number | null>(null);
+
+  function scrollToValue(targetValue: number) {
+    needleValueRef.current = targetValue;
+    scrollViewRef.current?.scrollTo({ x: (targetValue - minimum) * TICK_SPACING, animated: false });
+  }
+
+  useEffect(() => {
+    if (value !== null && value !== needleValueRef.current) {
+      scrollToValue(value);
+    }
+  });
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // A throttled event can arrive after unmounting, with an offset of 0.
+    if (!scrollViewRef.current) {
+      return;
+    }
+    const position = clamp(minimum + nativeEvent.contentOffset.x / TICK_SPACING, minimum, maximum);
+    if (Math.abs(position - (needleValueRef.current ?? position)) > 0.5) {
+      needleValueRef.current = Math.round(position);
+      onChange(needleValueRef.current);
+    }
+  }
+
+  return (
+    <View aria-hidden onLayout={handleLayout} style={styles.ruler}>
+      {width > 0 && (
+        <ScrollView
+          ref={scrollViewRef}
+          testID="ruler"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          snapToInterval={TICK_SPACING}
+          scrollEventThrottle={16}
+          onContentSizeChange={() => scrollToValue(needleValueRef.current ?? minimum)}
+          onScrollBeginDrag={Keyboard.dismiss}
+          onScroll={handleScroll}
+          contentContainerStyle={[styles.ticks, { paddingHorizontal: (width - TICK_SPACING) / 2 }]}
+        >
+          <Ticks minimum={minimum} maximum={maximum} />
+        </ScrollView>
+      )}
+      <View style={styles.needle} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  ruler: { height: 64 },
+  ticks: { alignItems: 'flex-start' },
+  tick: {
+    width: 2,
+    height: 16,
+    marginHorizontal: (TICK_SPACING - 2) / 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.controlOutline,
+    opacity: 0.5,
+  },
+  majorTick: { height: 28, opacity: 1 },
+  label: {
+    position: 'absolute',
+    top: 40,
+    left: 1 - LABEL_WIDTH / 2,
+    width: LABEL_WIDTH,
+    textAlign: 'center',
+  },
+  needle: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: 4,
+    height: 38,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.brand,
+    pointerEvents: 'none',
+  },
+}));

@@ -52,7 +52,7 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            !isScrollable && styles.fill,
+            !isScrollable && styles.tall,
             !isMotionReduced && SLIDE_IN_STYLE,
             { paddingBottom: insets.bottom + SPACING.tiny },
           ]}
@@ -91,6 +91,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.screenBackground,
   },
+  tall: { flexGrow: 1 },
   fill: { flex: 1 },
   header: { padding: SPACING.screenMargin, paddingBottom: SPACING.small },
   content: {

@@ -88,6 +88,8 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.betweenCards,
     paddingHorizontal: SPACING.screenMargin,
     borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
     backgroundColor: colors.summaryTile,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },

@@ -30,7 +30,7 @@ export function ReplyBox({ text, isCompact, onChangeText, onClear }: ReplyBoxPro
         <TextInput
           multiline
           aria-label="Your assistant’s reply"
-          placeholder="Or press and hold here, then choose Paste."
+          placeholder="Your assistant’s reply goes here."
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.brand}
           autoCapitalize="none"
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(colors => ({
   card: { gap: 0, paddingBottom: 0 },
   input: {
     ...TEXT_STYLES.code,
-    height: 180,
+    height: 252,
     padding: 0,
     color: colors.secondaryText,
     textAlignVertical: 'top',

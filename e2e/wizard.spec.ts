@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, openApp, openTab, pressButton, relaunchApp, test } from './fixtures';
 import {
   buildReply,
@@ -126,4 +127,10 @@ test.describe('after an import', () => {
     await pressButton(page, 'Replace');
     await expect(page.getByText('Second porridge').filter({ visible: true }).first()).toBeVisible();
   });
+});
+
+test('a model-written reply imports unedited', async ({ page }) => {
+  await openApp(page, { state: 'wizard-paste' });
+  await importReply(page, readFileSync('test/fixtures/modelReplies/usd.txt', 'utf8'));
+  await expect(page.getByText('Sweet and sour pork').first()).toBeVisible();
 });

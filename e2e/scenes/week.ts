@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 import { openTab, pressButton } from '../fixtures';
 import type { Scene } from '../scene';
-import { chooseSwapCandidate, getMealButton, openPlanSection, resumeAppAt } from '../steps/week';
+import {
+  chooseSwapCandidate,
+  getMealButton,
+  openPlanSection,
+  resumeAppAt,
+  selectDay,
+} from '../steps/week';
 
 type Step = (page: Page) => Promise<unknown>;
 
@@ -17,7 +23,7 @@ const createButtonStep =
 const createDayStep =
   (name: string): Step =>
   page =>
-    page.getByRole('tab', { name }).click();
+    selectDay(page, name);
 const createScrollStep =
   (text: string): Step =>
   page =>
@@ -45,14 +51,18 @@ export const scenes: Scene[] = [
   createScene('today-upcoming', 'week-upcoming'),
   createScene('today-repeat', 'week-upcoming', createButtonStep('Repeat last week')),
 
-  createScene('plan', 'week-active', openWeek),
+  createScene('plan', 'week-active', openWeek, createDayStep('Monday')),
   createScene('plan-empty', 'onboarded', openWeek),
   createScene('plan-ended', 'week-ended', openWeek),
   createScene('plan-locked', 'week-active', openWeek, createDayStep('Friday')),
-  createScene('plan-long', 'week-long-content', openWeek),
+  createScene('plan-long', 'week-long-content', openWeek, createDayStep('Monday')),
   createScene('plan-several', 'week-several', openWeek, createDayStep('Sunday')),
-  createScene('plan-overlapped', 'week-overlapped', openWeek, page =>
-    page.getByRole('radio').first().click(),
+  createScene(
+    'plan-overlapped',
+    'week-overlapped',
+    openWeek,
+    page => page.getByRole('radio').first().click(),
+    createDayStep('Monday'),
   ),
   createScene('plan-repeat', 'week-active', openWeek, createButtonStep('Repeat this week')),
 

@@ -1,13 +1,28 @@
-import type { Page } from '@playwright/test';
-import { openTab } from '../fixtures';
+import type { Locator, Page } from '@playwright/test';
+import { expect, openTab } from '../fixtures';
 
-export function getCaloriesBar(page: Page) {
+function getCaloriesBar(page: Page) {
   return page.getByRole('progressbar', { name: 'Calories' });
+}
+
+export function getCheckbox(scope: Page | Locator, name: string) {
+  return scope.getByRole('checkbox', { name });
 }
 
 /** `date` is as in `Monday, 11 January`. */
 export function getDayColumn(page: Page, date: string) {
   return page.getByRole('group', { name: date });
+}
+
+export async function selectDay(page: Page, date: string) {
+  await getDayColumn(page, date).waitFor();
+  const dayTab = page.getByRole('tab', { name: date });
+  await dayTab.click();
+  await expect(dayTab).toHaveAttribute('aria-selected', 'true');
+}
+
+export async function expectEatenKcal(page: Page, kcal: number) {
+  await expect(getCaloriesBar(page)).toHaveAttribute('aria-valuenow', String(kcal));
 }
 
 export async function openPlanSection(page: Page, name: 'Week' | 'Shopping' | 'Prep') {

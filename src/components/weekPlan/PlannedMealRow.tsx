@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { calculatePortionMacros, isEaten } from '../../domain/weekPlan/plannedMeals';
 import type { DayAccess } from '../../domain/weekPlan/schedule';
 import type { PlannedMeal, PlannedRecipe } from '../../domain/weekPlan/types';
@@ -82,15 +82,18 @@ export const PlannedMealRow = memo(function PlannedMealRowView(props: PlannedMea
       {access === 'locked' ? (
         <LockedMark isMealEaten={isEaten(meal)} />
       ) : (
-        <IconButton
-          plain
-          icon="swap-horizontal"
-          color="secondaryText"
-          label={`Swap ${recipe.name}`}
-          disabled={isEaten(meal)}
-          onPress={requestSwap}
-          style={styles.swapButton}
-        />
+        // The width stays reserved for an eaten meal, so that a tick does not rewrap the name.
+        <View style={styles.swapArea}>
+          {!isEaten(meal) && (
+            <IconButton
+              plain
+              icon="swap-horizontal"
+              color="secondaryText"
+              label={`Swap ${recipe.name}`}
+              onPress={requestSwap}
+            />
+          )}
+        </View>
       )}
       {access === 'open' && (
         <Checkbox label={recipe.name} isChecked={isEaten(meal)} onPress={toggleEaten} />
@@ -101,5 +104,5 @@ export const PlannedMealRow = memo(function PlannedMealRowView(props: PlannedMea
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
-  swapButton: { marginLeft: -SPACING.small },
+  swapArea: { width: TOUCH_TARGET_SIZE, marginLeft: -SPACING.betweenCards },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { AppText } from '../AppText';
@@ -6,8 +7,9 @@ import { SummaryCard } from '../Card';
 import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 
-/** Below this card width, the status moves under the bar. */
+/** In a narrower card, or with a longer suffix, the figure gets a line of its own. */
 const ONE_LINE_WIDTH = 340;
+const ONE_LINE_SUFFIX_LENGTH = 12;
 
 interface ProgressSummaryProps {
   figure: string;
@@ -21,32 +23,32 @@ interface ProgressSummaryProps {
 /** The dark card of Today, Shopping and Prep: a figure, its status and a progress bar. */
 export function ProgressSummary(props: ProgressSummaryProps) {
   const { figure, suffix, status, progress, children } = props;
-  // Wrapping by content instead would move the list below whenever a tick lengthens the figure.
   const [width, handleLayout] = useLayoutWidth();
-  const isNarrow = width > 0 && width < ONE_LINE_WIDTH;
-  const statusText = (
-    <AppText variant="smallLabel" color="kcal">
-      {status}
-    </AppText>
-  );
+  // The layout ignores `figure`, so the list below does not move when a tick lengthens it.
+  const isStacked = (width > 0 && width < ONE_LINE_WIDTH) || suffix.length > ONE_LINE_SUFFIX_LENGTH;
   return (
     <SummaryCard onLayout={handleLayout}>
       <Column gap={SPACING.small}>
-        <Row accessible wrap align="baseline" justify="space-between" gap={SPACING.tiny}>
-          <Row wrap align="baseline" gap={SPACING.tiny}>
-            <AppText variant="figure" color="summaryText">
-              {figure}
-            </AppText>
-            <AppText variant="small" color="summarySecondaryText">
-              {suffix}
-            </AppText>
-          </Row>
-          {!isNarrow && statusText}
+        <Row accessible wrap align="baseline" style={styles.figures}>
+          <AppText variant="figure" color="summaryText" style={isStacked && styles.stackedFigure}>
+            {figure}
+          </AppText>
+          <AppText variant="small" color="summarySecondaryText" style={styles.suffix}>
+            {suffix}
+          </AppText>
+          <AppText variant="smallLabel" color="kcal">
+            {status}
+          </AppText>
         </Row>
         <ProgressBar {...progress} />
-        {isNarrow && statusText}
       </Column>
       {children}
     </SummaryCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { rowGap: 0, columnGap: SPACING.tiny },
+  stackedFigure: { width: '100%' },
+  suffix: { flexGrow: 1 },
+});

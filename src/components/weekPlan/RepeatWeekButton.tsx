@@ -67,7 +67,7 @@ export function RepeatWeekButton({ compact, ...sheetProps }: RepeatWeekButtonPro
         fill={compact}
         compact={compact}
         variant="secondary"
-        icon="repeat"
+        icon={compact ? undefined : 'repeat'}
         label={label}
         onPress={() => setIsSheetOpen(true)}
       />

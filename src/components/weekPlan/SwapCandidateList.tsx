@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { formatKcal } from '../../domain/common/formatNumber';
+import { formatKcal, formatSignedNumber } from '../../domain/common/formatNumber';
 import { capitalizeText } from '../../domain/common/text';
 import { DEFAULT_MEAL_FILTERS, searchMeals } from '../../domain/meals/searchMeals';
 import type { Meal } from '../../domain/meals/types';
@@ -10,13 +10,13 @@ import { compareSwapKcal, rankSwapCandidates } from '../../domain/weekPlan/swap'
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectAllMeals, selectFavouriteIds } from '../../store/meals/selectors';
 import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Divider } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { Column } from '../Stack';
 import { TextField } from '../TextField';
-import { KcalDifferenceBadge } from './KcalDifferenceBadge';
 import { PortionRow } from './PortionRow';
 
 interface CandidateRowProps {
@@ -28,12 +28,18 @@ interface CandidateRowProps {
 
 const CandidateRow = memo(function CandidateRowView(props: CandidateRowProps) {
   const { meal, currentKcal, isFavourite, onSelect } = props;
+  const { kcalDifference, isOutsideTolerance } = compareSwapKcal(currentKcal, meal.kcal);
   return (
     <PortionRow
       overline={`${capitalizeText(meal.type)}${isFavourite ? ' · Favourite' : ''}`}
       recipe={meal}
       servings={1}
-      trailing={<KcalDifferenceBadge {...compareSwapKcal(currentKcal, meal.kcal)} />}
+      trailing={
+        <Badge
+          label={`${formatSignedNumber(kcalDifference)} kcal`}
+          tone={isOutsideTolerance ? 'warning' : 'brand'}
+        />
+      }
       onPress={() => onSelect(meal)}
     />
   );

@@ -14,7 +14,6 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { useShowToast } from '../Toast';
-import { KcalDifferenceBadge } from './KcalDifferenceBadge';
 import { LOCKED_REASON } from './mealText';
 import { PortionRow } from './PortionRow';
 import { ServingsStepper } from './ServingsStepper';
@@ -31,6 +30,13 @@ function compareDraft({ currentMeal, nextMeal, servings }: SwapDraft) {
   return compareSwapKcal(calculatePortionMacros(currentMeal).kcal, nextMeal.kcal * servings);
 }
 
+function formatKcalDifference(kcalDifference: number): string {
+  if (kcalDifference === 0) {
+    return 'The same kcal as planned';
+  }
+  return `${formatKcal(Math.abs(kcalDifference))} ${kcalDifference < 0 ? 'less' : 'more'} than planned`;
+}
+
 interface SwapReviewProps {
   draft: SwapDraft;
   onChangeServings: (servings: number) => void;
@@ -39,27 +45,22 @@ interface SwapReviewProps {
 /** The content of a sheet that confirms a swap. Its footer holds a `ConfirmSwapButton`. */
 export function SwapReview({ draft, onChangeServings }: SwapReviewProps) {
   const { currentMeal, nextMeal, servings } = draft;
-  const comparison = compareDraft(draft);
-  const { kcalDifference, isOutsideTolerance } = comparison;
+  const { kcalDifference, isOutsideTolerance } = compareDraft(draft);
+  const title = formatKcalDifference(Math.round(kcalDifference));
   return (
     <>
       {isOutsideTolerance ? (
         <Banner
           tone="warning"
-          title={`${formatKcal(Math.abs(kcalDifference))} ${kcalDifference < 0 ? 'less' : 'more'} than planned`}
+          title={title}
           message={`That’s more than ${formatNumber(SWAP_TOLERANCE * 100)}% off. Change the amount to get closer.`}
         />
       ) : (
-        <Banner tone="brand" title="A good match" message="Your day stays close to its plan." />
+        <Banner tone="brand" title={title} message="A good match for this meal." />
       )}
       <ListCard>
         <PortionRow overline="Out" recipe={currentMeal.recipe} servings={currentMeal.servings} />
-        <PortionRow
-          overline="In"
-          recipe={nextMeal}
-          servings={servings}
-          trailing={<KcalDifferenceBadge {...comparison} />}
-        />
+        <PortionRow overline="In" recipe={nextMeal} servings={servings} />
       </ListCard>
       <ServingsStepper servings={servings} onChange={onChangeServings} />
       <AppText variant="small" color="secondaryText">

@@ -3,6 +3,7 @@ import {
   buildSchedule,
   findImminentPlanEnd,
   getDayAccess,
+  getNearestDayIndex,
   getWeekPlanStatus,
   proposeWeekStart,
 } from './schedule';
@@ -63,4 +64,12 @@ describe('findImminentPlanEnd', () => {
     const schedule = buildSchedule([plan, buildWeekPlan({ weekStart: '2027-01-20' })]);
     expect(findImminentPlanEnd(schedule, '2027-01-19')).toBeUndefined();
   });
+});
+
+test.each([
+  ['2027-01-01', 0],
+  ['2027-01-15', 2],
+  ['2027-01-18', 4],
+])('on %s getNearestDayIndex returns %i, skipping superseded days', (today, expected) => {
+  expect(getNearestDayIndex({ ...plan, supersededDayIndexes: [5, 6] }, today)).toBe(expected);
 });

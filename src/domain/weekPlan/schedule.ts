@@ -42,6 +42,12 @@ export function listEffectiveDays(plan: WeekPlan): PlanDay[] {
   ).map(dayIndex => ({ plan, dayIndex, date: addDays(plan.weekStart, dayIndex) }));
 }
 
+/** Returns the index of the first effective day from `today` on, or else of the last one. */
+export function getNearestDayIndex(plan: WeekPlan, today: LocalDate): number {
+  const days = listEffectiveDays(plan);
+  return (days.find(day => day.date >= today) ?? days.at(-1))?.dayIndex ?? 0;
+}
+
 /** Returns the effective days of all `plans`, in date order. */
 export function buildSchedule(plans: readonly WeekPlan[]): PlanDay[] {
   return plans

@@ -7,13 +7,16 @@ import {
   tickMeals,
 } from '../../../test/buildWeekPlan';
 import { setMealServings } from './mealEdits';
+import { buildSchedule } from './schedule';
 import {
   canSwapMeal,
   compareSwapKcal,
   createSlotContent,
   getSlotContent,
+  listSwappableDays,
   rankSwapCandidates,
   setSlotContent,
+  suggestSwapDay,
 } from './swap';
 
 const pasta = buildPlannedRecipe('Pasta', 'dinner', 560);
@@ -122,5 +125,24 @@ describe('a swap', () => {
         expect(listManualAmounts(restoredPlan).sort()).toEqual(listManualAmounts(plan).sort());
       }),
     );
+  });
+});
+
+describe('suggestSwapDay', () => {
+  const meal = { id: 'toast', type: 'breakfast' };
+
+  function suggestDate(plan, today) {
+    return suggestSwapDay(listSwappableDays(buildSchedule([plan]), today), meal, today)?.date;
+  }
+
+  test('skips today once its meal of that type is eaten', () => {
+    expect(suggestDate(tickMeals(buildWeekPlan(), [[1, 0]]), '2027-01-12')).toBe('2027-01-13');
+  });
+
+  test.each([
+    ['2027-01-19', '2027-01-17'],
+    ['2027-01-20', undefined],
+  ])('on %s, after the plan has ended, returns %s', (today, expected) => {
+    expect(suggestDate(buildWeekPlan(), today)).toBe(expected);
   });
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
@@ -16,7 +17,8 @@ interface DayStripProps {
   onSelect: (dayIndex: number) => void;
 }
 
-export function DayStrip({ weekStart, today, selectedIndex, onSelect }: DayStripProps) {
+export const DayStrip = memo(function DayStripView(props: DayStripProps) {
+  const { weekStart, today, selectedIndex, onSelect } = props;
   const styles = useStyles();
   return (
     <Row role="tablist" aria-label="Days" align="stretch" gap={SPACING.tiny}>
@@ -53,7 +55,7 @@ export function DayStrip({ weekStart, today, selectedIndex, onSelect }: DayStrip
       })}
     </Row>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   day: {

@@ -29,7 +29,7 @@ export function NoPlan({ children }: { children: ReactNode }) {
       <EmptyState
         images={['spiral-calendar', 'spaghetti', 'banana']}
         title="Nothing planned yet"
-        message="Seven days of meals that hit your targets, in a few minutes."
+        message="Get seven days of meals that hit your targets."
       >
         {children}
         {lastPlan && <RepeatWeekButton source={lastPlan} />}

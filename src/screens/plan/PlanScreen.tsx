@@ -50,7 +50,11 @@ export function PlanScreen({ route }: BottomTabScreenProps<TabParamList, 'Plan'>
   return (
     <Screen header={header} isScrollable={false}>
       {/* The key resets the scroll position for each section. */}
-      <ScrollView key={section} contentContainerStyle={contentStyle}>
+      <ScrollView
+        key={section}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      >
         {options.length > 1 && (
           <ChipRow>
             {options.map(option => (

@@ -35,7 +35,7 @@ function ShoppingSummary({ plan: { shopping, currency, storeName } }: { plan: We
     >
       <AppText variant="caption" color="summarySecondaryText">
         Prices are your assistant’s estimates{storeName && ` for ${storeName}`}.
-        {unpricedCount > 0 && ` ${formatCount(unpricedCount, 'item has', 'items have')} no price.`}
+        {unpricedCount > 0 && `\n${formatCount(unpricedCount, 'item has', 'items have')} no price.`}
       </AppText>
     </ProgressSummary>
   );

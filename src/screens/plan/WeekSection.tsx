@@ -1,11 +1,17 @@
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RepeatWeekButton } from '../../components/weekPlan/RepeatWeekButton';
 import { SPACING } from '../../constants/layout';
-import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../../domain/common/dates';
+import { DAYS_PER_WEEK, type LocalDate } from '../../domain/common/dates';
 import { clamp } from '../../domain/common/numbers';
-import { DAY_INDEXES, getWeekPlanStatus } from '../../domain/weekPlan/schedule';
+import { DAY_INDEXES, getNearestDayIndex, getWeekPlanStatus } from '../../domain/weekPlan/schedule';
 import type { WeekPlan } from '../../domain/weekPlan/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
@@ -22,22 +28,28 @@ interface WeekSectionProps {
   onShowPlan: (weekPlanId: string) => void;
 }
 
-function clampDayIndex(dayIndex: number): number {
-  return clamp(dayIndex, 0, DAYS_PER_WEEK - 1);
-}
-
 function DayColumns({ plan, today, onShowPlan }: WeekSectionProps & { today: LocalDate }) {
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [width, handleLayout] = useLayoutWidth();
-  const [selectedIndex, setSelectedIndex] = useState(
-    clampDayIndex(countDaysBetween(plan.weekStart, today)),
-  );
+  const initialIndex = getNearestDayIndex(plan, today);
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const columnWidth = Math.round(width * (1 - PEEK_SHARE));
   const interval = columnWidth + COLUMN_GAP;
 
-  function scrollToDay(dayIndex: number, animated: boolean) {
-    scrollRef.current?.scrollTo({ x: dayIndex * interval, animated });
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ x: initialIndex * interval, animated: false });
+  }, [initialIndex, interval]);
+
+  const scrollToDay = useCallback(
+    (dayIndex: number) =>
+      scrollRef.current?.scrollTo({ x: dayIndex * interval, animated: !isMotionReduced }),
+    [interval, isMotionReduced],
+  );
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const dayIndex = Math.round(nativeEvent.contentOffset.x / interval);
+    setSelectedIndex(clamp(dayIndex, 0, DAYS_PER_WEEK - 1));
   }
 
   return (
@@ -46,7 +58,7 @@ function DayColumns({ plan, today, onShowPlan }: WeekSectionProps & { today: Loc
         weekStart={plan.weekStart}
         today={today}
         selectedIndex={selectedIndex}
-        onSelect={dayIndex => scrollToDay(dayIndex, !isMotionReduced)}
+        onSelect={scrollToDay}
       />
       <View onLayout={handleLayout}>
         {width > 0 && (
@@ -58,10 +70,8 @@ function DayColumns({ plan, today, onShowPlan }: WeekSectionProps & { today: Loc
             decelerationRate="fast"
             disableIntervalMomentum
             scrollEventThrottle={16}
-            onScroll={({ nativeEvent }) =>
-              setSelectedIndex(clampDayIndex(Math.round(nativeEvent.contentOffset.x / interval)))
-            }
-            onContentSizeChange={() => scrollToDay(selectedIndex, false)}
+            onScroll={handleScroll}
+            keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={styles.columns}
           >

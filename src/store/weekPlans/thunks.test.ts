@@ -3,13 +3,14 @@ import { buildProfile } from '../../../test/buildProfile';
 import { buildWeekPlan, listMealNames, tickMeals } from '../../../test/buildWeekPlan';
 import { createWeekPlanStore } from '../../../test/createWeekPlanStore';
 import { DAY_INDEXES } from '../../domain/weekPlan/schedule';
-import { mealsAdded } from '../meals/mealsSlice';
+import { mealDeleted, mealsAdded } from '../meals/mealsSlice';
 import { selectCurrentTargets } from '../route/selectors';
 import { updateProfile } from '../route/thunks';
 import {
   selectAdherence,
   selectConflictingWeekPlans,
   selectIsMealPlanned,
+  selectTodayEatenMacros,
   selectTodayPlanDay,
   selectWeekPlan,
 } from './selectors';
@@ -72,6 +73,13 @@ describe('updatePlannedRecipes', () => {
     store.dispatch(updatePlannedRecipes('unplanned', editedMeal));
     expect(store.getState()).toBe(state);
   });
+});
+
+test('deleting a meal that was eaten leaves today’s total as it was', () => {
+  const store = createWeekPlanStore([tickMeals(buildWeekPlan(), [[0, 0]])]);
+  store.dispatch(mealsAdded([editedMeal]));
+  store.dispatch(mealDeleted(editedMeal.id));
+  expect(selectTodayEatenMacros(store.getState()).kcal).toBe(600);
 });
 
 describe('saveRepeatedWeekPlan', () => {

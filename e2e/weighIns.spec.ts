@@ -41,6 +41,13 @@ test.describe('the weigh-in sheet', () => {
     await expect(getWeightField(page)).toHaveValue('6,5,5');
   });
 
+  test('asks before discarding a typed weight', async ({ page }) => {
+    await getWeightField(page).fill('65.4');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Discard');
+    await expect(getChart(page)).toHaveAccessibleName(/was 65\.0 kg/);
+  });
+
   test('saves a jump of over 3% after a confirmation', async ({ page }) => {
     await submitWeighIn(page, '67', '2027-01-10');
     await expect(page.getByRole('heading', { name: 'Is 67.0 kg right?' })).toBeVisible();

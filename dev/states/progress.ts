@@ -3,7 +3,7 @@ import { roundToDecimals } from '../../src/domain/common/numbers';
 import { isCutDue } from '../../src/domain/route/phases';
 import { MINIMUM_CUT_WEEK_COUNT } from '../../src/domain/route/planRoute';
 import { calculatePlannedWeeklyKg } from '../../src/domain/targets/pace';
-import { targetChangesSeen } from '../../src/store/route/routeSlice';
+import { goalCardDismissed, targetChangesSeen } from '../../src/store/route/routeSlice';
 import { startCut } from '../../src/store/route/thunks';
 import { saveWeekPlan } from '../../src/store/weekPlans/thunks';
 import { buildSampleWeekPlan } from '../../test/buildSampleWeekPlan';
@@ -24,7 +24,7 @@ function startScenario(today: LocalDate, elapsedDays: number, options: BodyScena
   return createBodyScenario({ ...options, startDate: addDays(today, -elapsedDays) });
 }
 
-/** Follows the planned rate up to today, takes every cut and weighs in on the days that pass `isWeighInDay`. */
+/** Follows the planned rate up to today and takes every cut. */
 function followRoute(
   today: LocalDate,
   elapsedDays: number,
@@ -36,7 +36,10 @@ function followRoute(
   let weightKg = scenario.getPhase().startWeightKg;
   for (const dayIndex of listDays(1, elapsedDays)) {
     weightKg += calculatePlannedWeeklyKg(scenario.getPhase(), weightKg) / 7;
-    scenario.openApp(dayIndex);
+    if (dayIndex % 7 === 1) {
+      // One launch a week, with backdated weigh-ins, keeps ten years quick to build.
+      scenario.openApp(Math.min(dayIndex + 6, elapsedDays));
+    }
     if (isWeighInDay(dayIndex)) {
       scenario.saveWeight(dayIndex, roundToDecimals(weightKg + drawNoise(), 1));
     }
@@ -45,6 +48,7 @@ function followRoute(
     }
   }
   scenario.dispatch(targetChangesSeen());
+  scenario.dispatch(goalCardDismissed());
   return scenario;
 }
 
@@ -85,7 +89,7 @@ export const sampleStates: SampleStates = {
   'weigh-ins-2': today => followRoute(today, 7, {}, dayIndex => dayIndex === 7).getState(),
   'weigh-ins-30': today => addPastWeek(followRoute(today, 29), today, 22).getState(),
   'weigh-ins-3650': today =>
-    followRoute(today, 3649, { weightKg: 58, goalWeightKg: 125 }).getState(),
+    followRoute(today, 3649, { weightKg: 58, goalWeightKg: 92 }).getState(),
   'weigh-ins-gaps': today =>
     followRoute(
       today,

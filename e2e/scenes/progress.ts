@@ -91,6 +91,15 @@ export const scenes: Scene[] = [
   { name: 'progress-sheet-error', state: 'onboarded', arrange: submitWeight('65,500') },
   { name: 'progress-sheet-jump', state: 'weigh-ins-30', arrange: submitWeight('76') },
   { name: 'progress-sheet-saved', state: 'onboarded', arrange: submitWeight('66,5') },
+  {
+    name: 'progress-sheet-discard',
+    state: 'onboarded',
+    async arrange(page) {
+      await openWeighInSheet(page);
+      await pressButton(page, '0.1 kg more');
+      await pressButton(page, 'Close');
+    },
+  },
   { name: 'progress-sheet-edit', state: 'weigh-ins-30', arrange: editLatestWeighIn },
   { name: 'progress-sheet-edit-only', state: 'onboarded', arrange: editLatestWeighIn },
   {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { SPACING } from '../../constants/layout';
 import { formatCount } from '../../domain/common/formatNumber';
-import { formatNearDate } from '../../domain/route/describePhase';
+import { formatNearDate } from '../../domain/common/formatNearDate';
 import {
   createTimedCut,
   MAXIMUM_CUT_WEEK_COUNT,
@@ -28,7 +28,7 @@ export function CutDueCard() {
   const cut = createTimedCut({ heightCm, goalWeightKg, weightKg, startDate: today }, weekCount);
   return (
     <NoticeCard
-      image="chequered-flag"
+      image="sports-medal"
       title="Bulk complete. Time for a cut?"
       message="A short cut trims the fat you gained before the next bulk. Your targets stay as they are until you choose."
     >

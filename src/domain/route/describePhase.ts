@@ -1,14 +1,9 @@
 import { getYear, type LocalDate } from '../common/dates';
 import { formatDate } from '../common/formatDate';
+import { formatNearDate } from '../common/formatNearDate';
 import { formatNumber } from '../common/formatNumber';
 import { formatWeight, formatWeightValue } from '../weight/formatWeight';
 import type { Phase } from './types';
-
-/** Omits the year if it is the year of `referenceDate`. */
-export function formatNearDate(date: LocalDate, referenceDate: LocalDate): string {
-  const isSameYear = getYear(date) === getYear(referenceDate);
-  return formatDate(date, isSameYear ? 'shortDayMonth' : 'dayMonthYear');
-}
 
 /** Returns `65.0 → 70.5 kg`, with the actual end weight if the phase is done, or `at 75.0 kg`. */
 export function describePhaseWeights(phase: Phase): string {

@@ -1,7 +1,7 @@
 import { formatCount, formatList, formatSignedNumber } from '../common/formatNumber';
 import type { Macros } from '../common/macros';
-import { roundToDecimals } from '../common/numbers';
 import { capitalizeText } from '../common/text';
+import { toWholePercent } from '../common/toWholePercent';
 import { PHASE_DIRECTION } from '../route/phases';
 import type { PhaseType, Targets, TargetsReason } from '../route/types';
 import { formatWeight } from '../weight/formatWeight';
@@ -21,7 +21,7 @@ const FIXED_CLAUSES = {
   onboarding: 'your starting targets',
   profile: 'you changed your profile',
   correction: 'you corrected a weigh-in',
-  age: 'you turn a year older this year',
+  age: 'you’re a year older',
 };
 const MACRO_LABELS = { proteinG: 'Protein', carbsG: 'Carbs', fatG: 'Fat' } as const;
 
@@ -80,11 +80,6 @@ export interface TargetsChange {
   macroChanges: string;
   /** Null unless adherence was under 80%. */
   advice: string | null;
-}
-
-/** Rounds down, so that an adherence under 80% never reads as 80%. */
-export function toWholePercent(adherence: number): number {
-  return Math.floor(roundToDecimals(adherence * 100, 6));
 }
 
 function getAdherenceAdvice({ adherence }: Targets): string | null {

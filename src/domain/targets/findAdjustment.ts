@@ -1,16 +1,11 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
 import { clamp, roundToDecimals } from '../common/numbers';
-import {
-  getCurrentPhase,
-  PHASE_DIRECTION,
-  sumAdjustmentKcal,
-  WEEKLY_RATE_PCT,
-} from '../route/phases';
+import { getCurrentPhase, sumAdjustmentKcal } from '../route/phases';
 import type { Adjustment, Phase, WeighIn, WeighInsByYear } from '../route/types';
 import { getAverageWeight, getWeekWindow } from '../weight/averages';
 import { fitTrend } from '../weight/trend';
 import { getWeighInsBetween } from '../weight/weighIns';
-import { classifyPace, type AdjustableType, type Pace } from './pace';
+import { classifyPace, differsFromPlan, type AdjustableType, type Pace } from './pace';
 
 const PACE_KCAL: Record<AdjustableType, Record<Pace, number>> = {
   bulk: { slow: 150, onPace: 0, fast: -100 },
@@ -42,13 +37,14 @@ function findSignificantTrend(
     return null;
   }
   const spanDays = countDaysBetween(sample[0]!.date, sample.at(-1)!.date);
-  const { weeklyPct, standardErrorPct } = fitTrend(sample);
-  const deviationPct = weeklyPct - WEEKLY_RATE_PCT[phaseType] * PHASE_DIRECTION[phaseType];
+  const trend = fitTrend(sample);
   const isSignificant =
-    spanDays >= MINIMUM_TREND_SPAN_DAYS &&
-    Math.abs(deviationPct) >= standardErrorCount * standardErrorPct;
+    spanDays >= MINIMUM_TREND_SPAN_DAYS && differsFromPlan(phaseType, trend, standardErrorCount);
   return isSignificant
-    ? { trendPct: roundToDecimals(weeklyPct, 4), weekCount: Math.round(spanDays / DAYS_PER_WEEK) }
+    ? {
+        trendPct: roundToDecimals(trend.weeklyPct, 4),
+        weekCount: Math.round(spanDays / DAYS_PER_WEEK),
+      }
     : null;
 }
 

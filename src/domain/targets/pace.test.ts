@@ -21,6 +21,10 @@ describe('calculateWeeklyRate', () => {
     });
   });
 
+  it('gives no verdict on an off-pace rate from only two weigh-ins', () => {
+    expect(calculateRate(createBodyScenario(), [-7, 0], 0.9).pace).toBeNull();
+  });
+
   it('returns null with under a week of weigh-ins', () => {
     expect(calculateRate(createBodyScenario(), [-6, -3, 0], 0.2)).toBeNull();
   });

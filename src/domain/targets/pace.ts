@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
-import { getCurrentPhase, PHASE_DIRECTION } from '../route/phases';
+import { getCurrentPhase, PHASE_DIRECTION, WEEKLY_RATE_PCT } from '../route/phases';
 import type { Phase, PhaseType, WeighInsByYear } from '../route/types';
-import { fitTrend } from '../weight/trend';
+import { fitTrend, type Trend } from '../weight/trend';
 import { getWeighInsBetween } from '../weight/weighIns';
 
 export type Pace = 'slow' | 'onPace' | 'fast';
@@ -12,10 +12,11 @@ export const SLOW_PACE_PCT = 0.1;
 const FAST_PACE_PCT: Record<AdjustableType, number> = { bulk: 0.6, cut: 1 };
 
 const RATE_WINDOW_DAYS = 28;
+const RATE_STANDARD_ERROR_COUNT = 2;
 
 export interface WeeklyRate {
   weeklyKg: number;
-  /** Null in a maintain phase. */
+  /** Null in a maintain phase, and while scale noise could explain a rate that is off pace. */
   pace: Pace | null;
 }
 
@@ -26,6 +27,16 @@ export function classifyPace(phaseType: AdjustableType, weeklyPct: number): Pace
     return 'slow';
   }
   return progressPct > FAST_PACE_PCT[phaseType] ? 'fast' : 'onPace';
+}
+
+/** True if `trend` is at least `standardErrorCount` standard errors from the planned rate. */
+export function differsFromPlan(
+  phaseType: PhaseType,
+  trend: Trend,
+  standardErrorCount: number,
+): boolean {
+  const deviationPct = trend.weeklyPct - WEEKLY_RATE_PCT[phaseType] * PHASE_DIRECTION[phaseType];
+  return Math.abs(deviationPct) >= standardErrorCount * trend.standardErrorPct;
 }
 
 /** Returns the current phase's trend over the last 28 days, or null with under a week of data. */
@@ -42,8 +53,11 @@ export function calculateWeeklyRate(
   if (!firstWeighIn || countDaysBetween(firstWeighIn.date, sample.at(-1)!.date) < DAYS_PER_WEEK) {
     return null;
   }
-  const { weeklyKg, weeklyPct } = fitTrend(sample);
-  return { weeklyKg, pace: phase.type === 'maintain' ? null : classifyPace(phase.type, weeklyPct) };
+  const trend = fitTrend(sample);
+  const pace = phase.type === 'maintain' ? null : classifyPace(phase.type, trend.weeklyPct);
+  const isPaceCertain =
+    pace === 'onPace' || differsFromPlan(phase.type, trend, RATE_STANDARD_ERROR_COUNT);
+  return { weeklyKg: trend.weeklyKg, pace: isPaceCertain ? pace : null };
 }
 
 export function calculatePlannedWeeklyKg(phase: Phase, weightKg: number): number {

@@ -2,11 +2,11 @@ import { addDays, countDaysBetween, type LocalDate } from '../common/dates';
 import { formatDate } from '../common/formatDate';
 
 const WEIGHT_STEPS_KG = [0.5, 1, 2, 5, 10, 20, 50, 100];
-const MAXIMUM_INTERVAL_COUNT = 4;
+const MAXIMUM_INTERVAL_COUNT = 5;
 const MINIMUM_SPAN_KG = 1;
 const MONTH_LABELS_FROM_DAY_COUNT = 180;
 
-/** Returns 3 to 5 round, ascending weights that enclose the non-empty `weightsKg`. */
+/** Returns 3 to 6 round, ascending weights that enclose the non-empty `weightsKg`. */
 export function calculateWeightTicks(weightsKg: readonly number[]): number[] {
   const spanKg = Math.max(...weightsKg) - Math.min(...weightsKg);
   const paddingKg = Math.max(0, MINIMUM_SPAN_KG - spanKg) / 2;

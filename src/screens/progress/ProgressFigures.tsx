@@ -3,7 +3,7 @@ import { StatTile } from '../../components/StatTile';
 import { SPACING } from '../../constants/layout';
 import { formatSignedNumber } from '../../domain/common/formatNumber';
 import { calculatePlannedWeeklyKg, type Pace } from '../../domain/targets/pace';
-import { toWholePercent } from '../../domain/targets/describeTargetsChange';
+import { toWholePercent } from '../../domain/common/toWholePercent';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
   selectActivePhase,
@@ -25,7 +25,7 @@ function WeeklyRateTile() {
   if (!rate) {
     return <StatTile value="No rate yet" caption={`Weigh in for a week\n${plan}`} />;
   }
-  const pace = rate.pace ? ` · ${PACE_LABELS[rate.pace]}` : '';
+  const pace = rate.pace ? ` · ${PACE_LABELS[rate.pace]}` : ' so far';
   return (
     <StatTile
       value={`${formatSignedNumber(rate.weeklyKg, 2)} kg`}
@@ -37,7 +37,7 @@ function WeeklyRateTile() {
 function AdherenceTile() {
   const adherence = useAppSelector(selectAdherence);
   return adherence === null ? (
-    <StatTile value="No meals yet" caption="Tick planned meals to see your share" />
+    <StatTile value="No meals yet" caption="Meals you tick off are counted here" />
   ) : (
     <StatTile value={`${toWholePercent(adherence)}%`} caption={'of meals eaten\nLast 7 days'} />
   );

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { DateField } from '../../components/DateField';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Stack';
 import { NumberField } from '../../components/TextField';
 import { TEXT_STYLES } from '../../constants/typography';
 import type { LocalDate } from '../../domain/common/dates';
@@ -59,7 +57,7 @@ export function WeighInFields({
   return (
     <>
       <NumberField
-        label="Weight"
+        label="Weight (kg)"
         value={draft.weightText}
         error={error}
         maxFontSizeMultiplier={1.3}
@@ -73,15 +71,12 @@ export function WeighInFields({
           />
         }
         trailing={
-          <Row>
-            <AppText color="secondaryText">kg</AppText>
-            <IconButton
-              icon="add"
-              label={`${STEP_KG} kg more`}
-              disabled={!weight.ok}
-              onPress={() => stepWeight(STEP_KG)}
-            />
-          </Row>
+          <IconButton
+            icon="add"
+            label={`${STEP_KG} kg more`}
+            disabled={!weight.ok}
+            onPress={() => stepWeight(STEP_KG)}
+          />
         }
         onChangeText={weightText => onChange({ ...draft, weightText })}
         onSubmitEditing={onSubmit}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { formatDate } from '../../domain/common/formatDate';
 import { parseNumberInput } from '../../domain/common/parseNumberInput';
-import { formatNearDate } from '../../domain/route/describePhase';
+import { formatNearDate } from '../../domain/common/formatNearDate';
 import { WEIGHT_RULE } from '../../domain/route/limits';
 import type { WeighIn } from '../../domain/route/types';
 import { findJumpReference } from '../../domain/weight/findJump';
@@ -35,13 +36,14 @@ export function WeighInSheet({ original, onClose }: WeighInSheetProps) {
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighIns);
   const { saveEntry, deleteEntry } = useWeighInActions();
-  const [draft, setDraft] = useState<WeighInDraft>(() => {
+  const [initialDraft] = useState<WeighInDraft>(() => {
     const source = original ?? findLatestWeighIn(weighIns, today);
     return {
       weightText: source ? formatWeightInput(source.weightKg) : '',
       date: original?.date ?? today,
     };
   });
+  const [draft, setDraft] = useState(initialDraft);
   const [error, setError] = useState<string>();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
 
@@ -91,6 +93,20 @@ export function WeighInSheet({ original, onClose }: WeighInSheetProps) {
     });
   }
 
+  function requestClose() {
+    if (shallowEqual(draft, initialDraft)) {
+      onClose();
+      return;
+    }
+    setConfirmation({
+      title: 'Close without saving?',
+      message: 'What you entered hasn’t been saved yet.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+      onConfirm: onClose,
+    });
+  }
+
   if (confirmation) {
     const { title, message, confirmLabel, isDestructive, onConfirm } = confirmation;
     const footer = (
@@ -127,7 +143,7 @@ export function WeighInSheet({ original, onClose }: WeighInSheetProps) {
     </>
   );
   return (
-    <Sheet title={original ? 'Edit weigh-in' : 'Weigh in'} footer={footer} onClose={onClose}>
+    <Sheet title={original ? 'Edit weigh-in' : 'Weigh in'} footer={footer} onClose={requestClose}>
       <WeighInFields
         draft={draft}
         originalDate={original?.date}

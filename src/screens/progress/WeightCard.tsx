@@ -7,7 +7,10 @@ import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column, Row } from '../../components/Stack';
 import { SPACING } from '../../constants/layout';
+import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/common/dates';
+import { formatNearDate } from '../../domain/common/formatNearDate';
 import { formatWeightValue } from '../../domain/weight/formatWeight';
+import { findLatestWeighIn } from '../../domain/weight/weighIns';
 import { buildWeightSeries, type ChartRange } from '../../domain/weight/weightSeries';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCurrentWeightKg } from '../../store/route/selectors';
@@ -31,12 +34,14 @@ export function WeightCard() {
   const [range, setRange] = useState<ChartRange>('month');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const series = useMemo(() => buildWeightSeries(weighIns, today, range), [weighIns, today, range]);
+  const latestDate = findLatestWeighIn(weighIns, today)?.date ?? today;
+  const isAverageStale = countDaysBetween(latestDate, today) >= DAYS_PER_WEEK;
   return (
     <Card>
       <Row wrap justify="space-between">
         <Column accessible>
           <AppText variant="small" color="secondaryText">
-            7-day average
+            {isAverageStale ? `Average on ${formatNearDate(latestDate, today)}` : '7-day average'}
           </AppText>
           <AppText variant="figure">
             {formatWeightValue(averageKg)}

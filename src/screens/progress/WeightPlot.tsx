@@ -35,6 +35,7 @@ export const WeightPlot = memo(function WeightPlotContent({
     isGap: point.isAfterGap,
   }));
   const gridLines = ticks.map(({ y }) => ({ start: { x: AXIS_WIDTH, y }, end: { x: width, y } }));
+  const gapStroke = { stroke: colors.brand, strokeWidth: 1.5, strokeDasharray: '3 5' };
   const dotRadius = points.length < SMALL_DOTS_FROM_COUNT ? 2.75 : 1.75;
   return (
     <>
@@ -73,26 +74,30 @@ export const WeightPlot = memo(function WeightPlotContent({
         fill={colors.controlOutline}
         fillOpacity={0.8}
       />
-      <Path
-        d={buildSegmentsPath(segments.filter(segment => segment.isGap))}
-        stroke={colors.brand}
-        strokeWidth={1.5}
-        strokeDasharray="3 5"
-      />
+      <Path d={buildSegmentsPath(segments.filter(segment => segment.isGap))} {...gapStroke} />
       <Path
         d={buildSegmentsPath(segments.filter(segment => !segment.isGap))}
         stroke={colors.brand}
         strokeWidth={2.5}
         strokeLinecap="round"
       />
+      {points.length === 1 && (
+        <Line
+          x1={AXIS_WIDTH}
+          x2={width}
+          y1={lastPoint.average.y}
+          y2={lastPoint.average.y}
+          {...gapStroke}
+        />
+      )}
       <Circle
         cx={lastPoint.average.x}
         cy={lastPoint.average.y}
-        r={5.5}
+        r={8}
         fill={colors.brand}
-        stroke={colors.cardBackground}
-        strokeWidth={2}
+        fillOpacity={0.18}
       />
+      <Circle cx={lastPoint.average.x} cy={lastPoint.average.y} r={4} fill={colors.brand} />
     </>
   );
 });

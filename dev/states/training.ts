@@ -1,7 +1,7 @@
 import { addDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '../../src/domain/common/dates';
 import { DEFAULT_TRAINING_WEEKDAYS } from '../../src/domain/profile/trainingWeekdays';
 import { findExercise } from '../../src/domain/training/exercises';
-import type { ExerciseLog, SetLog } from '../../src/domain/training/types';
+import type { ExerciseLog, SetLog, TrainingState } from '../../src/domain/training/types';
 import type { AppStore } from '../../src/store/createAppStore';
 import { selectCurrentSession, selectDayStatus } from '../../src/store/training/selectors';
 import { editSet, endSession } from '../../src/store/training/thunks';
@@ -12,10 +12,14 @@ import type { SampleStates } from '../sampleStates';
 const SKIPPED_DAY_OFFSET = 29;
 
 /** Starts at twice the suggested weight, and misses a rep above a limit that rises each week. */
-function simulateSet(exercise: ExerciseLog, setIndex: number, week: number): Partial<SetLog> {
+function simulateSet(
+  exercise: ExerciseLog,
+  setIndex: number,
+  training: TrainingState,
+): Partial<SetLog> {
   const baseKg = findExercise(exercise.exerciseId)!.startingWeightKg;
-  const weightKg = exercise.targetKg === baseKg && week === 1 ? baseKg * 2 : exercise.targetKg;
-  const limitKg = (baseKg + 2) * (2.6 + week / 40);
+  const weightKg = training.lifts[exercise.exerciseId] ? exercise.targetKg : baseKg * 2;
+  const limitKg = (baseKg + 2) * (3.1 + training.position.week / 40);
   const isMissed = weightKg > limitKg && setIndex === exercise.sets.length - 1;
   return { weightKg, reps: isMissed ? exercise.reps - 1 : exercise.reps };
 }
@@ -29,11 +33,11 @@ function simulateTraining(today: LocalDate, dayCount: number) {
   );
   const { store, advanceToDate } = createOnboardedStore(startDate, { trainingWeekdays });
   for (let dayOffset = 0; dayOffset < dayCount; dayOffset += 1) {
-    const { week } = store.getState().training.position;
+    const { training } = store.getState();
     if (dayOffset === SKIPPED_DAY_OFFSET) {
       store.dispatch(endSession());
     } else if (selectDayStatus(store.getState()) === 'due') {
-      logPlannedSession(store, (exercise, setIndex) => simulateSet(exercise, setIndex, week));
+      logPlannedSession(store, (exercise, setIndex) => simulateSet(exercise, setIndex, training));
     }
     advanceToDate(addDays(startDate, dayOffset + 1));
   }

@@ -8,7 +8,6 @@ import {
   formatUpcomingDay,
 } from '../../domain/training/formatTraining';
 import type { DayStatus } from '../../domain/training/schedule';
-import { countDoneSets, countSets } from '../../domain/training/sets';
 import type { Session } from '../../domain/training/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../store/today/todaySlice';
@@ -22,8 +21,8 @@ import { ArtworkTile } from '../Artwork';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
-import { ProgressBar } from '../ProgressBar';
 import { Column } from '../Stack';
+import { SetProgressBar } from './SetProgressBar';
 
 const STATUS_IMAGES: Record<DayStatus, ImageName> = {
   due: 'person-lifting-weights',
@@ -91,14 +90,7 @@ export function WorkoutCard() {
       />
       {session && status === 'inProgress' && (
         <Column style={styles.progress}>
-          <ProgressBar
-            label="Sets done"
-            value={countDoneSets(session.exercises)}
-            maximum={countSets(session.exercises)}
-            color="brand"
-            trackColor="cardBorder"
-            height={6}
-          />
+          <SetProgressBar session={session} />
         </Column>
       )}
     </Card>

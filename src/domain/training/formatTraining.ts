@@ -39,7 +39,9 @@ export function formatOutcome({ exercise, outcome, failureCount }: LoadChange): 
     case 'increase':
       return `Every rep done, ${formatSignedKg(exercise.incrementKg)}`;
     case 'repeat':
-      return `Short of the plan. Try ${failureCount + 1} of ${FAILURE_LIMIT} is next`;
+      return failureCount < FAILURE_LIMIT - 1
+        ? 'Short of the plan, so it repeats'
+        : 'Short again, one more try';
     case 'reset':
       return `Lighter after ${FAILURE_LIMIT} tries, to build up again`;
   }

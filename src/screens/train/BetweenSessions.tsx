@@ -57,6 +57,13 @@ export function BetweenSessions({ nextSession }: { nextSession: Session }) {
   const nextDate = useAppSelector(selectNextTrainingDate);
   const latestLog = useAppSelector(selectLatestLog);
   const todayLog = latestLog?.date === today ? latestLog : undefined;
+  const startButton = (
+    <Button
+      variant="secondary"
+      label={`Do ${nextSession.name} today`}
+      onPress={() => dispatch(startSession())}
+    />
+  );
   return (
     <>
       <WeekCard title={todayLog ? 'This week' : 'Rest day'} week={nextSession.position.week} />
@@ -68,7 +75,9 @@ export function BetweenSessions({ nextSession }: { nextSession: Session }) {
           tint="snackTint"
           title="Muscle grows while you rest"
           message="Eat as much as on a training day. If you missed a session, you can catch up today."
-        />
+        >
+          {startButton}
+        </EmptyState>
       )}
       <SectionHeader
         title={`Next: ${nextSession.name}`}
@@ -87,7 +96,7 @@ export function BetweenSessions({ nextSession }: { nextSession: Session }) {
           />
         ))}
       </ListCard>
-      <Button label={`Do ${nextSession.name} today`} onPress={() => dispatch(startSession())} />
+      {todayLog && startButton}
     </>
   );
 }

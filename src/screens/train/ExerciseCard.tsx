@@ -63,7 +63,7 @@ export function ExerciseCard({ exercise, exerciseIndex, isDeload, onEdit }: Exer
   const badge = changeKg !== 0 && (
     <Badge
       tone={changeKg > 0 ? 'brand' : 'warning'}
-      icon={changeKg > 0 ? 'arrow-up' : 'arrow-down'}
+      icon={changeKg > 0 ? 'trending-up' : 'trending-down'}
       label={formatSignedKg(changeKg)}
     />
   );

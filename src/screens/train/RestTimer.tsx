@@ -1,33 +1,18 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Stack';
-import { Touchable } from '../../components/Touchable';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Stack';
+import { SPACING } from '../../constants/layout';
 import { formatSeconds } from '../../domain/training/formatTraining';
 import { useServices } from '../../hooks/useServices';
-import { createThemedStyles } from '../../hooks/useTheme';
 import type { Clock } from '../../services/types';
 
 const POLL_INTERVAL_MILLISECONDS = 250;
 const EXTENSION_SECONDS = 30;
-/** Clears the tab bar's raised button. */
-const BOTTOM_OFFSET = 30;
 
 function countRemainingSeconds(endTime: number, clock: Clock): number {
   return Math.ceil((endTime - clock.getNow().getTime()) / 1000);
-}
-
-function TimerButton({ text, label, onPress }: { text: string; label: string; onPress(): void }) {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <AppText variant="label" color="kcal" maxFontSizeMultiplier={1.3}>
-        {text}
-      </AppText>
-    </Touchable>
-  );
 }
 
 interface RestTimerProps {
@@ -38,7 +23,6 @@ interface RestTimerProps {
 }
 
 export function RestTimer({ endTime, onChange }: RestTimerProps) {
-  const styles = useStyles();
   const { clock, haptics } = useServices();
   const [remainingSeconds, setRemainingSeconds] = useState(countRemainingSeconds(endTime, clock));
 
@@ -59,36 +43,24 @@ export function RestTimer({ endTime, onChange }: RestTimerProps) {
   }, [clock, endTime, haptics, onChange]);
 
   return (
-    <Row style={styles.timer}>
-      <Icon name="timer-outline" color="kcal" />
-      <AppText role="timer" variant="subheading" color="summaryText" maxFontSizeMultiplier={1.3}>
-        Rest {formatSeconds(remainingSeconds)}
-      </AppText>
-      <TimerButton
-        text={`+${EXTENSION_SECONDS} s`}
-        label={`Rest ${EXTENSION_SECONDS} seconds longer`}
+    <Row fill wrap gap={SPACING.tiny}>
+      <Column accessible role="timer" style={styles.countdown}>
+        <AppText variant="caption" color="secondaryText">
+          Rest
+        </AppText>
+        <AppText variant="heading">{formatSeconds(remainingSeconds)}</AppText>
+      </Column>
+      <Button
+        variant="text"
+        label={`+${EXTENSION_SECONDS} s`}
+        aria-label={`Rest ${EXTENSION_SECONDS} seconds longer`}
         onPress={() => onChange(remainingSeconds + EXTENSION_SECONDS)}
       />
-      <TimerButton text="Skip" label="Skip rest" onPress={() => onChange(0)} />
+      <Button variant="text" label="Skip rest" onPress={() => onChange(0)} />
     </Row>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  timer: {
-    position: 'absolute',
-    bottom: BOTTOM_OFFSET,
-    alignSelf: 'center',
-    paddingLeft: SPACING.screenMargin,
-    paddingRight: SPACING.betweenCards,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.summaryTile,
-    boxShadow: `0 6px 20px ${colors.shadow}`,
-  },
-  button: {
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-}));
+const styles = StyleSheet.create({
+  countdown: { minWidth: 56 },
+});

@@ -70,7 +70,7 @@ export function SessionDetailScreen({ route, navigation }: RootScreenProps<'Sess
       <AppText variant="label" color="secondaryText">
         {formatDate(log.date, 'weekday')}, {formatDate(log.date, 'dayMonthYear')}
       </AppText>
-      <SessionStats session={log} />
+      {hasDoneSets(log) && <SessionStats session={log} />}
       <Banner
         tone="neutral"
         icon="create-outline"

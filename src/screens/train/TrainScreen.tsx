@@ -1,24 +1,27 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { TOUCH_TARGET_SIZE } from '../../constants/layout';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import {
   selectCurrentSession,
   selectDayStatus,
   selectLatestLog,
 } from '../../store/training/selectors';
+import { endSession } from '../../store/training/thunks';
 import { BetweenSessions } from './BetweenSessions';
+import { ExerciseList } from './ExerciseList';
 import { FinishedYear } from './FinishedYear';
 import { ProgramOverview } from './ProgramOverview';
-import { RestTimer } from './RestTimer';
-import { SessionLogger } from './SessionLogger';
+import { SessionBar } from './SessionBar';
+import { SessionNotices } from './SessionNotices';
 import { SessionSummarySheet } from './SessionSummarySheet';
 import { TrainHeader } from './TrainHeader';
+import { WeekCard } from './WeekCard';
 
 export function TrainScreen() {
+  const dispatch = useAppDispatch();
   const { clock, haptics } = useServices();
   const status = useAppSelector(selectDayStatus);
   const session = useAppSelector(selectCurrentSession);
@@ -26,7 +29,6 @@ export function TrainScreen() {
   const [restEndTime, setRestEndTime] = useState<number | null>(null);
   const [finishedSessionId, setFinishedSessionId] = useState<string | null>(null);
   const isLogging = status === 'due' || status === 'inProgress';
-  const isResting = status === 'inProgress' && restEndTime !== null;
 
   const setRestSeconds = useCallback(
     (seconds: number) =>
@@ -34,10 +36,10 @@ export function TrainScreen() {
     [clock],
   );
 
-  function showSummary(sessionId: string) {
+  function finishSession() {
     haptics.play('success');
     setRestEndTime(null);
-    setFinishedSessionId(sessionId);
+    setFinishedSessionId(dispatch(endSession()));
   }
 
   // A new key resets the scroll offset and the expanded exercise.
@@ -48,19 +50,33 @@ export function TrainScreen() {
         {!session && <FinishedYear />}
         {session && !isLogging && <BetweenSessions nextSession={session} />}
         {session && isLogging && (
-          <SessionLogger session={session} onRest={setRestSeconds} onFinished={showSummary} />
+          <>
+            <WeekCard title={session.name} week={session.position.week} />
+            <SessionNotices session={session} />
+            <ExerciseList session={session} onRest={setRestSeconds} />
+          </>
+        )}
+        {status === 'due' && (
+          <Button
+            variant="text"
+            icon="play-skip-forward-outline"
+            label="Skip this session"
+            onPress={() => dispatch(endSession())}
+          />
         )}
         <ProgramOverview />
-        {isResting && <View style={styles.timerClearance} />}
       </Screen>
-      {isResting && <RestTimer endTime={restEndTime} onChange={setRestSeconds} />}
+      {session && status === 'inProgress' && (
+        <SessionBar
+          session={session}
+          restEndTime={restEndTime}
+          onRest={setRestSeconds}
+          onFinish={finishSession}
+        />
+      )}
       {latestLog?.id === finishedSessionId && (
         <SessionSummarySheet log={latestLog} onClose={() => setFinishedSessionId(null)} />
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  timerClearance: { height: TOUCH_TARGET_SIZE },
-});

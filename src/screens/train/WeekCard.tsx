@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -53,13 +53,7 @@ const WeekStrip = memo(function WeekStripContent() {
   );
 });
 
-interface WeekCardProps {
-  title: string;
-  week: number;
-  children?: ReactNode;
-}
-
-export function WeekCard({ title, week, children }: WeekCardProps) {
+export function WeekCard({ title, week }: { title: string; week: number }) {
   return (
     <SummaryCard>
       <Row wrap justify="space-between" align="baseline" gap={2}>
@@ -71,7 +65,6 @@ export function WeekCard({ title, week, children }: WeekCardProps) {
         </AppText>
       </Row>
       <WeekStrip />
-      {children}
     </SummaryCard>
   );
 }

@@ -55,7 +55,7 @@ export function DataSection() {
         <ListRow
           title="Erase everything"
           titleColor="errorText"
-          subtitle="Delete your data from this phone"
+          subtitle="Delete all your records"
           leading={<ArtworkTile name="wastebasket" size={TILE_SIZE} tint="errorTint" />}
           onPress={() => setIsEraseOpen(true)}
         />

@@ -24,8 +24,8 @@ export function UnreadDataBanner() {
     <>
       <Banner
         tone="warning"
-        title={failure ? FAILURE_TITLES[failure] : 'This phone holds unread data'}
-        message="It’s kept until you erase everything, and exports include it."
+        title={failure ? FAILURE_TITLES[failure] : 'This phone holds unopened data'}
+        message="Exports include it. Only erasing everything deletes it."
         action={{ label: 'Try again', onPress: start }}
       />
       {sheet}

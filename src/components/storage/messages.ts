@@ -56,7 +56,7 @@ export const EXPORT_PROBLEMS: Partial<Record<ExportResult, Message & { tone: Ton
   },
   savedWithoutUnreadData: {
     tone: 'warning',
-    title: 'Saved without the unread data',
+    title: 'Saved without the unopened data',
     message: 'Everything you can see in the app is in the backup.',
   },
 };

@@ -60,7 +60,7 @@ export function useRestoreFlow() {
     if (!result.ok) {
       const action = { label: 'Choose another', run: pickFile };
       return (
-        <ActionSheet title="Nothing was restored" action={action} onClose={closeSheet}>
+        <ActionSheet title="Can’t restore this" action={action} onClose={closeSheet}>
           <Banner tone="error" {...describePickError(result.error)} />
         </ActionSheet>
       );

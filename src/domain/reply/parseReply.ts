@@ -77,7 +77,7 @@ export function parseReply(reply: string, options: ReplyOptions): ReplyResult {
       if (selection.weekCount > 1) {
         notices.add('severalWeeks');
       }
-      if (!selection.isStrict) {
+      if (selection.needsRepair) {
         notices.add('repaired');
       }
       return readWeek(selection.week, options, notices);

@@ -5,12 +5,12 @@ const ENTRIES = '(?:items|days|meals|steps|ingredients|entries|groceries|list|we
 /** Wording that always means that something was left out. */
 const OMISSION = new RegExp(
   [
-    String.raw`^\W{0,6}(?:\.\.\.|…)`,
-    String.raw`\b(?:omit|brevity|truncated|abbreviated|abridged|snip\b|not shown|and so on|todo\b)`,
-    String.raw`\b(?:fill in|go(?:es)? here|placeholder|same pattern|(?:repeat|continue) (?:for|with))`,
-    String.raw`\b(?:add|insert|include) (?:the |your |any |all )?(?:remaining|rest|other)`,
-    String.raw`\b(?:remaining|rest of the|other|more|additional|further) (?:\w+ )?${ENTRIES}`,
-    String.raw`\b\d+ more\b`,
+    String.raw`\.\.\.|…|^\W{0,6}(?:etc|todo)\b`,
+    String.raw`\b(?:omitted|brevity|truncated|abbreviated|abridged|snip\b|not shown|and so on)`,
+    String.raw`\b(?:fill in|go(?:es)? here|same pattern|continues\b|(?:repeat|continue) (?:for|with))`,
+    String.raw`^\W{0,6}(?:add|insert|include) (?:the |your |any |all )?(?:remaining|rest|other|more \w+ here)`,
+    String.raw`^\W{0,6}(?:and |plus |add )?(?:the |\d+ )?(?:remaining|rest of(?: the)?|other|more|additional|further) (?:\w+ )?${ENTRIES}`,
+    String.raw`^\W{0,6}(?:and |plus )?\d+ more\b`,
     String.raw`${DAY} ?(?:-|–|to|through) ?(?:\d|${DAY}).{0,30}(?:same|repeat|similar|identical)`,
     String.raw`\b(?:repeat|same for) ${DAY} ?(?:-|–|to|through|for)`,
   ].join('|'),
@@ -19,13 +19,13 @@ const OMISSION = new RegExp(
 
 /** Wording that means an omission only where no entry follows it. */
 const REFERENCE =
-  /\.\.\.|…|\b(?:same|repeat|similar|identical|likewise|ditto|etc|unchanged|continue|remaining|more|others|rest(?! day)|as (?:above|before|needed))/i;
+  /\b(?:same|repeat|similar|identical|likewise|ditto|unchanged|continue|remaining|as (?:above|before|needed))|\b(?:add|added|items|list|etc|more|others|rest(?! day))\b/i;
 
 const PLACEHOLDER_VALUE = new RegExp(
   String.raw`^[(\[<]?(?:\.\.\.|…|` +
-    String.raw`(?:(?:the )?same(?: \w+)? as|identical to|as|see|repeat(?: of)?|copy of) (?:on |for )?${EARLIER}|` +
-    String.raw`(?:same|repeat|ditto|etc|tbd|todo|and so on|omitted(?: for brevity)?|unchanged)\W*$|` +
-    String.raw`(?:and |add )?(?:\d+ )?(?:remaining|rest of the|other|more) (?:items|days|meals|steps)(?: here| omitted)?\W*$)`,
+    String.raw`(?:(?:the )?same(?: \w+)? as|identical to|see(?: \w+)?|repeat(?: of)?|copy of) (?:on |for )?${EARLIER}|` +
+    String.raw`(?:as ${EARLIER}|same|repeat|ditto|etc|tbd|todo|and so on|omitted(?: for brevity)?|unchanged)\W*$|` +
+    String.raw`(?:and |add )?(?:\d+ )?(?:remaining|rest of the|other|more|additional) (?:items|days|meals|steps)(?: here| omitted| as needed)?\W*$)`,
   'i',
 );
 

@@ -47,7 +47,13 @@ const normalizedRecords = new WeakMap<JsonRecord, Map<string, unknown>>();
 function getValuesByNormalizedKey(record: JsonRecord): Map<string, unknown> {
   let values = normalizedRecords.get(record);
   if (!values) {
-    values = new Map(Object.keys(record).map(key => [normalizeKey(key), record[key]]));
+    values = new Map();
+    for (const [key, value] of Object.entries(record)) {
+      const normalizedKey = normalizeKey(key);
+      // Two spellings that disagree leave the field without a value, which the schema refuses.
+      const isConflict = values.has(normalizedKey) && values.get(normalizedKey) !== value;
+      values.set(normalizedKey, isConflict ? NaN : value);
+    }
     normalizedRecords.set(record, values);
   }
   return values;

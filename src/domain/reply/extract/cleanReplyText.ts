@@ -25,6 +25,12 @@ function normalizeCharacters(text: string): string {
     .replace(/[\u00a0\u2000-\u200a\u2028\u2029\u202f]/g, ' ');
 }
 
+/** Decodes a reply that was saved as a JSON string, in which every quotation mark is escaped. */
+function decodeEscapedReply(text: string): string {
+  const isEscaped = text.includes('\\"meals\\":') && !text.includes('"meals":');
+  return isEscaped ? text.replace(/\\(["\\n])/g, (_, code) => (code === 'n' ? '\n' : code)) : text;
+}
+
 const MARKUP: Replacement[] = [
   { marker: '\n>', pattern: /^(?:> ?){1,4}/gm, replacement: '' },
   { marker: '&quot;:', pattern: /&quot;/g, replacement: '"' },
@@ -34,6 +40,7 @@ const MARKUP: Replacement[] = [
   // Markdown that escapes brackets also doubles the backslash of a JSON escape.
   { marker: '\\[', pattern: /\\(\\["nu])/g, replacement: '$1' },
   { marker: '\\', pattern: /(\\\\)|\\([[\]{}()<>_*#~|.!+&$\n-])/g, replacement: '$1$2' },
+  { marker: '](http', pattern: /\[(https?:[^\s[\]]+)\]\(\1\)/g, replacement: '$1' },
   // A comment beside a fence that announces a continuation omits nothing.
   { marker: '//', pattern: /\/\/.{0,40}continu[^\n"]{0,60}(?=\n```)/gi, replacement: '' },
   { marker: '//', pattern: /(```\w{1,10}\n) *\/\/.{0,40}continu.*/gi, replacement: '$1' },
@@ -56,9 +63,9 @@ const CITATIONS: Replacement[] = [
   { marker: '[span_', pattern: /\[span_\d+\]\((?:start|end)_span\)/g, replacement: '' },
 ];
 
-/** Removes what chat interfaces add to a reply. Every line keeps its line number. */
+/** Removes what chat interfaces add to a reply. Lines keep their numbers unless it was escaped. */
 export function cleanReplyText(text: string): { text: string; hadCitations: boolean } {
-  const plainText = MARKUP.reduce(replaceIfPresent, normalizeCharacters(text));
+  const plainText = MARKUP.reduce(replaceIfPresent, normalizeCharacters(decodeEscapedReply(text)));
   const uncitedText = CITATIONS.reduce(replaceIfPresent, plainText);
   return { text: uncitedText, hadCitations: uncitedText.length < plainText.length };
 }

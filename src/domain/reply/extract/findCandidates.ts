@@ -1,16 +1,16 @@
-import { parseStrictJson } from '../syntax/parseStrictJson';
+import { parseJsonObject, parseStrictJson } from '../syntax/parseStrictJson';
 import { ScanFailure } from '../syntax/scanFailure';
 import { scanJson, type JsonDocument } from '../syntax/scanJson';
 
 export interface Candidate {
   startIndex: number;
   outcome: JsonDocument | ScanFailure;
-  /** True if `JSON.parse` read it as it stands. */
-  isStrict: boolean;
+  /** True if it is complete but not valid JSON. */
+  needsRepair: boolean;
 }
 
-/** Both bounds keep the total time linear, since each attempt may read to the end of the text. */
-const MAXIMUM_STRICT_ATTEMPTS = 8;
+/** Both bounds keep the total time linear, since a failed attempt may read to the end of the text. */
+const MAXIMUM_STRICT_MISS_COUNT = 8;
 const MAXIMUM_FAILURE_COUNT = 100;
 
 /** A brace before a key, a comment or the end of a message. `{name, type}` in prose is none. */
@@ -48,14 +48,19 @@ export function getEndIndex(outcome: JsonDocument | ScanFailure): number {
 /** Reads every outermost object in `text`, in order. Stops early if very many are broken. */
 export function findCandidates(text: string): { candidates: Candidate[]; isExhaustive: boolean } {
   const candidates: Candidate[] = [];
+  let strictMissCount = 0;
   let failureCount = 0;
   let startIndex = findObjectStart(text, 0);
   while (startIndex >= 0 && failureCount < MAXIMUM_FAILURE_COUNT) {
     const strictDocument =
-      candidates.length < MAXIMUM_STRICT_ATTEMPTS ? parseStrictJson(text, startIndex) : null;
+      strictMissCount < MAXIMUM_STRICT_MISS_COUNT ? parseStrictJson(text, startIndex) : null;
     const outcome = strictDocument ?? scanJson(text, startIndex);
+    strictMissCount += strictDocument ? 0 : 1;
     failureCount += outcome instanceof ScanFailure ? 1 : 0;
-    candidates.push({ startIndex, outcome, isStrict: strictDocument !== null });
+    const wasScanned = !strictDocument && !(outcome instanceof ScanFailure);
+    const needsRepair =
+      wasScanned && !parseJsonObject(text.slice(startIndex, getEndIndex(outcome)));
+    candidates.push({ startIndex, outcome, needsRepair });
     startIndex = findObjectStart(text, Math.max(getEndIndex(outcome), startIndex + 1));
   }
   return { candidates, isExhaustive: startIndex < 0 };

@@ -6,9 +6,21 @@ const SECTIONS = ['weekStart', 'days', 'shopping', 'prep', 'currency'] as const;
 /** The top-level fields of a week, under the schema's keys and not yet normalized. */
 export type WeekRecord = Partial<Record<(typeof SECTIONS)[number], unknown>>;
 
+function isListOfDays(value: unknown): boolean {
+  return Array.isArray(value) && value.some(day => isRecord(day) && day.meals !== undefined);
+}
+
 export function pickSections(record: JsonRecord): WeekRecord {
-  const entries = SECTIONS.map(section => [section, getField(record, section)] as const);
-  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+  const sections: WeekRecord = {};
+  for (const section of SECTIONS) {
+    const value = getField(record, section);
+    // `"days": 7` is a count.
+    if (value !== undefined && typeof value !== 'number') {
+      sections[section] = value;
+    }
+  }
+  const days = sections.days ?? Object.values(record).find(isListOfDays);
+  return days === undefined ? sections : { ...sections, days };
 }
 
 /** Returns the last week in `value`, with any sections that its wrapper objects hold. */
@@ -17,7 +29,7 @@ export function findWeekRecord(value: unknown, depth = 0): WeekRecord | null {
     return null;
   }
   const sections = isRecord(value) ? pickSections(value) : {};
-  if (sections.days !== undefined && typeof sections.days !== 'number') {
+  if (sections.days !== undefined) {
     return sections;
   }
   for (const child of Object.values(value).reverse()) {

@@ -10,8 +10,11 @@ const MAXIMUM_SCAN_COUNT = 24;
 const JOIN_MARGIN = 80;
 
 /** An overlap that cannot be a coincidence: it starts a token, or is at least a long word. */
-const CERTAIN_OVERLAP = /^\s*(?:[{["“'‘,]\W*\w|[a-z]{5}|(?=.*[a-z])[^]{10})/i;
-const PUNCTUATION_OVERLAP = /^[\s{}[\],:"“'‘]+$/;
+const CERTAIN_OVERLAP = /^(?:[{["“'‘,]\W*\w|\w+["”]|[a-z]{5}|.{8})/i;
+const PUNCTUATION_OVERLAP = /^[{}[\],:"“'‘]{1,7}$/;
+
+/** Marks a continuation when text follows at once. On its own it is a placeholder. */
+const LEADING_ELLIPSIS = /^(?:\.\.\.|…)(?=[^\s\]},])/;
 
 interface Join {
   head: string;
@@ -37,10 +40,8 @@ function findTailIndex(text: string, cutIndex: number): number {
   const fence = [...gap.matchAll(/```(\w*) *\n/g)].at(-1);
   const isOpening = fence && (fence[1] !== '' || fence.index > gap.indexOf('```'));
   const tailIndex = isOpening ? cutIndex + fence.index + fence[0].length : lineIndex;
-  return (
-    tailIndex +
-    (/^(?:\.\.\.|…)(?=[^\s\]},])/.exec(text.slice(tailIndex, tailIndex + 4))?.[0].length ?? 0)
-  );
+  const ellipsis = LEADING_ELLIPSIS.exec(text.slice(tailIndex, tailIndex + 4))?.[0] ?? '';
+  return tailIndex + ellipsis.length;
 }
 
 /** Lists the ways to attach `tail` to `head`, most probable first. */
@@ -48,7 +49,7 @@ function listJoins(head: string, tail: string, isInString: boolean): Join[] {
   const overlaps = findOverlaps(head, tail, MAXIMUM_OVERLAP_COUNT);
   const listOverlapJoins = (pattern: RegExp) =>
     overlaps
-      .filter(overlap => pattern.test(overlap))
+      .filter(overlap => pattern.test(overlap.replace(/\s+/g, '')))
       .map(overlap => ({ head: head.trimEnd(), repeatedLength: overlap.length }));
   // Outside a string the line break is tried first, as it may end a comment.
   const heads = isInString ? [head] : [`${head}\n`, head];

@@ -1,11 +1,12 @@
 import { DAYS_PER_WEEK } from '../../common/dates';
+import { MAXIMUM_NESTING_DEPTH } from '../limits';
 import type { NoticeList } from '../notices';
 import { ScanFailure } from '../syntax/scanFailure';
 import { findCandidates, getEndIndex, rejectEarlyClose, type Candidate } from './findCandidates';
 import { findWeekRecord, pickSections, type WeekRecord } from './findWeekRecord';
 
 export type WeekSelection =
-  | { kind: 'complete'; week: WeekRecord; isStrict: boolean; weekCount: number }
+  | { kind: 'complete'; week: WeekRecord; needsRepair: boolean; weekCount: number }
   | { kind: 'failed'; failure: ScanFailure; startIndex: number }
   | { kind: 'absent'; hasTemplate: boolean };
 
@@ -13,9 +14,11 @@ type CompleteSelection = Extract<WeekSelection, { kind: 'complete' }>;
 
 /** No valid week is this short, but a schema or an example is. */
 const MAXIMUM_TEMPLATE_LENGTH = 1500;
-const TEMPLATE_VALUE = /YYYY-MM-DD|breakfast['"]? ?\| ?['"]?lunch|: ?["“']?string\b/;
+const TEMPLATE_VALUE = /YYYY-MM-DD|breakfast['"]? ?\| ?['"]?lunch|: ?["“']?string\b(?! \w)/;
 const WEEK_KEY = /(?:week.?start|days|shopping|prep)["”'’]? ?:/i;
 const MEALS_KEY = /meals["”'’]? ?:/i;
+/** The scanner starts at a key, so it would miss brackets that contain none. */
+const DEEP_NESTING = new RegExp(`[[{]{${MAXIMUM_NESTING_DEPTH + 1}}`);
 const EMPTY_FENCE_AT_END = /```json\s{0,9}$/i;
 
 function isTemplate(source: string): boolean {
@@ -54,7 +57,7 @@ function continuesDays(earlier: WeekRecord, later: WeekRecord): boolean {
 function addLaterObject(
   previous: CompleteSelection,
   later: WeekRecord,
-  isStrict: boolean,
+  needsRepair: boolean,
   notices: NoticeList,
 ): CompleteSelection {
   const { week } = previous;
@@ -62,47 +65,53 @@ function addLaterObject(
     notices.add('joined');
     return { ...previous, week: { ...week, ...later, days: [week.days, later.days].flat() } };
   }
-  if (later.days !== undefined) {
-    return { ...previous, week: later, isStrict, weekCount: previous.weekCount + 1 };
+  if (later.days !== undefined && week.days !== undefined) {
+    return { ...previous, week: later, needsRepair, weekCount: previous.weekCount + 1 };
   }
   for (const section of ['shopping', 'prep'] as const) {
     if (later[section] !== undefined) {
       notices.add(week[section] === undefined ? 'joined' : 'ignoredSection');
     }
   }
-  return { ...previous, week: { shopping: later.shopping, prep: later.prep, ...week } };
+  return { ...previous, week: { ...later, ...week } };
 }
 
 function applyCandidate(
   text: string,
   previous: WeekSelection,
-  { startIndex, outcome, isStrict }: Candidate,
+  { startIndex, outcome, needsRepair }: Candidate,
   notices: NoticeList,
 ): WeekSelection {
   if (isTemplate(text.slice(startIndex, getEndIndex(outcome)))) {
     return previous.kind === 'absent' ? { kind: 'absent', hasTemplate: true } : previous;
   }
   if (outcome instanceof ScanFailure) {
-    const isWeek = isFailedWeek(text, startIndex, outcome, previous);
-    return isWeek ? { kind: 'failed', failure: outcome, startIndex } : previous;
+    return isFailedWeek(text, startIndex, outcome, previous)
+      ? { kind: 'failed', failure: outcome, startIndex }
+      : previous;
   }
   const week = findWeekRecord(outcome.value);
-  const checkedOutcome = week ? rejectEarlyClose(text, outcome) : outcome;
+  const sections = week ?? pickSections(outcome.value);
+  const isWeek = week !== null || sections.weekStart !== undefined;
+  const checkedOutcome = isWeek ? rejectEarlyClose(text, outcome) : outcome;
   if (checkedOutcome instanceof ScanFailure) {
     return { kind: 'failed', failure: checkedOutcome, startIndex };
   }
-  const sections = week ?? pickSections(outcome.value);
   if (previous.kind === 'complete') {
-    return addLaterObject(previous, sections, isStrict, notices);
+    return addLaterObject(previous, sections, needsRepair, notices);
   }
   const isWeekWithoutDays = previous.kind === 'absent' && sections.shopping !== undefined;
   return week || isWeekWithoutDays
-    ? { kind: 'complete', week: sections, isStrict, weekCount: 1 }
+    ? { kind: 'complete', week: sections, needsRepair, weekCount: 1 }
     : previous;
 }
 
 /** Selects the last attempt at a week in `text`, whether it is complete or not. */
 export function selectWeek(text: string, notices: NoticeList): WeekSelection {
+  const deepIndex = text.includes('[[[') || text.includes('{{{') ? text.search(DEEP_NESTING) : -1;
+  if (deepIndex >= 0) {
+    return { kind: 'failed', failure: new ScanFailure('too_deep', deepIndex), startIndex: 0 };
+  }
   const { candidates, isExhaustive } = findCandidates(text);
   const selection = candidates.reduce<WeekSelection>(
     (previous, candidate) => applyCandidate(text, previous, candidate, notices),

@@ -47,6 +47,11 @@ export function normalizeString(value: unknown): unknown {
   return isPlaceholderValue(text) ? createPlaceholder(text) : text;
 }
 
+/** As `normalizeString`, for text that is required. Empty text counts as absent. */
+export function normalizeName(value: unknown): unknown {
+  return normalizeString(value) || undefined;
+}
+
 /** Maps `entries`, or skips them once the week has exceeded `MAXIMUM_ENTRY_COUNT`. */
 export function mapEntries<Entry>(
   entries: readonly Entry[],
@@ -64,5 +69,5 @@ export function normalizeAisle(value: unknown, context: NormalizeContext): unkno
     context.notices.add('aisle');
     return 'Other';
   }
-  return typeof value === 'number' ? `Aisle ${value}` : normalizeString(value);
+  return Number.isInteger(value) ? `Aisle ${value}` : normalizeString(value);
 }

@@ -9,49 +9,55 @@ export interface GroupedEntry {
   groupName: unknown;
 }
 
-function isEntry(record: JsonRecord, entryFields: FieldName[]): boolean {
-  return entryFields.some(field => {
-    const value = getField(record, field);
-    return value !== undefined && !Array.isArray(value);
-  });
+function isContainer(value: unknown): boolean {
+  return typeof value === 'object' && value !== null;
+}
+
+function holdsRecords(value: unknown): value is unknown[] {
+  return Array.isArray(value) && value.some(isRecord);
+}
+
+/** Returns the members of `record` if it is a group, or null if it is an entry. */
+function listMembers(
+  record: JsonRecord,
+  entryField: FieldName,
+  groupName: unknown,
+): GroupedEntry[] | null {
+  const containerCount = Object.values(record).filter(isContainer).length;
+  if (containerCount === 0) {
+    return null;
+  }
+  const isEntry = getField(record, entryField) !== undefined;
+  const items = getField(record, 'items');
+  if (containerCount === 1 && (isEntry ? holdsRecords(items) : Array.isArray(items))) {
+    const name = getField(record, 'aisle') ?? getField(record, 'name') ?? groupName;
+    return [{ value: items, groupName: name }];
+  }
+  if (isEntry) {
+    return null;
+  }
+  return Object.entries(record)
+    .filter(([key, value]) => holdsRecords(value) || !SUMMARY_KEY.test(normalizeKey(key)))
+    .map(([key, value]) => ({
+      value,
+      groupName: LIST_KEY.test(normalizeKey(key)) ? groupName : key,
+    }));
 }
 
 /**
  * Lists the entries of a flat list, of `{"Produce": […]}` or of `[{"aisle": …, "items": […]}]`.
- * An object with one of `entryFields` is an entry. Anything unrecognized is kept, to be refused.
+ * `entryField` is a field that every entry has. Anything unrecognized is kept, to be refused.
  */
 export function flattenGroups(
   value: unknown,
-  entryFields: FieldName[],
+  entryField: FieldName,
   groupName?: unknown,
 ): GroupedEntry[] {
   if (Array.isArray(value)) {
-    return value.flatMap(child => flattenGroups(child, entryFields, groupName));
+    return value.flatMap(child => flattenGroups(child, entryField, groupName));
   }
-  const lists = isRecord(value)
-    ? Object.values(value).filter(child => typeof child === 'object' && child !== null)
-    : [];
-  if (!isRecord(value) || lists.length === 0) {
-    return [{ value, groupName }];
-  }
-  const items = getField(value, 'items');
-  if (
-    Array.isArray(items) &&
-    lists.length === 1 &&
-    (items.some(isRecord) || !isEntry(value, entryFields))
-  ) {
-    const name = getField(value, 'aisle') ?? getField(value, 'name') ?? groupName;
-    return flattenGroups(items, entryFields, name);
-  }
-  if (isEntry(value, entryFields)) {
-    return [{ value, groupName }];
-  }
-  return Object.entries(value).flatMap(([key, child]) => {
-    const normalizedKey = normalizeKey(key);
-    const holdsEntries = Array.isArray(child) && child.some(isRecord);
-    if (SUMMARY_KEY.test(normalizedKey) && !holdsEntries) {
-      return [];
-    }
-    return flattenGroups(child, entryFields, LIST_KEY.test(normalizedKey) ? groupName : key);
-  });
+  const members = isRecord(value) ? listMembers(value, entryField, groupName) : null;
+  return members
+    ? members.flatMap(member => flattenGroups(member.value, entryField, member.groupName))
+    : [{ value, groupName }];
 }

@@ -24,7 +24,7 @@ function listMeals(day: JsonRecord, context: NormalizeContext): unknown {
   const separateMeals = listKeyedMeals(
     day,
     key => day[key] !== meals && typeof day[key] === 'object' && parseMealType(key) !== null,
-  ).filter(meal => meal !== null);
+  ).filter(meal => isRecord(meal) && getField(meal, 'name') !== undefined);
   if (separateMeals.length === 0) {
     return listedMeals;
   }
@@ -52,7 +52,9 @@ function labelDay(day: unknown, weekStart: LocalDate): LabelledDay {
   }
   const [firstKey = '', ...otherKeys] = Object.keys(day);
   if (otherKeys.length > 0) {
-    return { label: getField(day, 'date') ?? getField(day, 'day'), day };
+    // In a list, a bare number may count weekdays from Sunday or Monday, so it sets no order.
+    const label = getField(day, 'date') ?? getField(day, 'day');
+    return { label: typeof label === 'string' && /\D/.test(label) ? label : undefined, day };
   }
   const keyedDay = { label: firstKey, day: day[firstKey] };
   return firstKey !== 'meals' && orderDays([keyedDay], weekStart)

@@ -4,6 +4,7 @@ import {
   findPlaceholder,
   mapEntries,
   normalizeAisle,
+  normalizeName,
   normalizeString,
   type NormalizeContext,
 } from './context';
@@ -47,7 +48,7 @@ function normalizeIngredient(value: unknown, context: NormalizeContext): unknown
     return normalizeString(value);
   }
   return {
-    name: normalizeString(getField(value, 'name')),
+    name: normalizeName(getField(value, 'name')),
     grams: normalizeNumber(getGrams(value), GRAMS_FIELD, context),
     aisle: normalizeAisle(getField(value, 'aisle'), context),
   };
@@ -80,7 +81,7 @@ export function normalizeMeal(value: unknown, context: NormalizeContext): unknow
   const readMacro = (field: FieldName) =>
     normalizeNumber(getMealField(value, field, 'nutrition'), MACRO_FIELD, context);
   return {
-    name: normalizeString(getField(value, 'name')),
+    name: normalizeName(getField(value, 'name')),
     type: normalizeMealType(getField(value, 'type'), context),
     servings: normalizeNumber(getField(value, 'servings'), SERVINGS_FIELD, context),
     kcal: normalizeNumber(getMealField(value, 'kcal', 'nutrition'), KCAL_FIELD, context),

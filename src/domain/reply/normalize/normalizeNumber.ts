@@ -21,7 +21,7 @@ export interface NumberField {
 }
 
 export const KCAL_FIELD: NumberField = { unitName: 'kcal', units: ENERGY_UNITS, grouping: 'small' };
-export const GRAMS_FIELD: NumberField = { unitName: 'grams', units: MASS_UNITS, grouping: 'small' };
+export const GRAMS_FIELD: NumberField = { unitName: 'grams', units: MASS_UNITS, grouping: 'round' };
 export const MACRO_FIELD: NumberField = { ...GRAMS_FIELD, grouping: 'none' };
 export const SERVINGS_FIELD: NumberField = {
   unitName: 'servings',
@@ -32,7 +32,7 @@ const MINUTES_FIELD: NumberField = { unitName: 'minutes', units: TIME_UNITS, gro
 
 const HOURS_AND_MINUTES = /^(\d+) ?h(?:ours?|rs?)?,? ?(?:and )?(\d+) ?(?:m|mins?|minutes?)?\.?$/i;
 
-export function createPriceField(currency: string): NumberField {
+function createPriceField(currency: string): NumberField {
   const grouping = getCurrency(currency).magnitude > 1 ? 'thousands' : 'comma';
   return { unitName: currency, units: getCurrencyUnits(currency), grouping };
 }
@@ -74,6 +74,12 @@ export function normalizeNumber(
   context: NormalizeContext,
 ): unknown {
   return typeof value === 'string' ? readText(value, field, context) : value;
+}
+
+export function normalizePrice(value: unknown, context: NormalizeContext): unknown {
+  return typeof value === 'string'
+    ? readText(value, createPriceField(context.currency), context)
+    : value;
 }
 
 export function normalizeMinutes(value: unknown, context: NormalizeContext): unknown {

@@ -3,11 +3,12 @@ import {
   findPlaceholder,
   mapEntries,
   normalizeAisle,
+  normalizeName,
   normalizeString,
   type NormalizeContext,
 } from './context';
 import { flattenGroups, type GroupedEntry } from './flattenGroups';
-import { createPriceField, normalizeNumber, type NumberField } from './normalizeNumber';
+import { normalizeNumber, normalizePrice, type NumberField } from './normalizeNumber';
 import { splitAmount } from './parseAmount';
 import { COUNT_UNITS, MASS_UNITS, VOLUME_UNITS } from './units';
 
@@ -47,7 +48,7 @@ function getUnit(unit: unknown, quantity: unknown): unknown {
 
 function normalizeItem(
   { value, groupName }: GroupedEntry,
-  priceField: NumberField,
+
   context: NormalizeContext,
 ): unknown {
   const placeholder = findPlaceholder(value, 'price');
@@ -57,14 +58,14 @@ function normalizeItem(
   const quantity = getField(value, 'qty');
   const unit = getUnit(getField(value, 'unit'), quantity);
   return {
-    name: normalizeString(getField(value, 'name')),
+    name: normalizeName(getField(value, 'name')),
     qty:
       typeof quantity === 'string' && typeof unit === 'string'
         ? normalizeNumber(quantity, createQuantityField(unit), context)
         : quantity,
     unit,
     aisle: normalizeAisle(getField(value, 'aisle') || groupName, context),
-    price: normalizeNumber(getField(value, 'price'), priceField, context),
+    price: normalizePrice(getField(value, 'price'), context),
   };
 }
 
@@ -72,10 +73,9 @@ export function normalizeShopping(value: unknown, context: NormalizeContext): un
   if (typeof value !== 'object' || value === null) {
     return findPlaceholder(value) ?? value;
   }
-  const entries = flattenGroups(value, ['qty', 'price']);
+  const entries = flattenGroups(value, 'qty');
   if (entries.length === 0) {
     context.notices.add('noShopping');
   }
-  const priceField = createPriceField(context.currency);
-  return mapEntries(entries, context, entry => normalizeItem(entry, priceField, context));
+  return mapEntries(entries, context, normalizeItem);
 }

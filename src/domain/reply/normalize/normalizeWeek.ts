@@ -2,9 +2,15 @@ import type { LocalDate } from '../../common/dates';
 import type { WeekRecord } from '../extract/findWeekRecord';
 import { MAXIMUM_ENTRY_COUNT } from '../limits';
 import type { NoticeList } from '../notices';
-import { getField, isRecord } from '../records';
+import { getField, isRecord, type JsonRecord } from '../records';
 import type { ReplyOptions } from '../types';
-import { findPlaceholder, mapEntries, normalizeString, type NormalizeContext } from './context';
+import {
+  findPlaceholder,
+  mapEntries,
+  normalizeName,
+  normalizeString,
+  type NormalizeContext,
+} from './context';
 import { flattenGroups, type GroupedEntry } from './flattenGroups';
 import { normalizeDays } from './normalizeDays';
 import { normalizeMinutes } from './normalizeNumber';
@@ -19,13 +25,25 @@ export interface WeekDraft {
   prep: unknown;
 }
 
+/** Includes a unit or hours that the step gives under a key of their own. */
+function getDuration(step: JsonRecord): unknown {
+  const { hours, unit } = step;
+  const duration = getField(step, 'minutes');
+  if (typeof hours === 'number' && typeof duration === 'number' && duration < 60) {
+    return `${hours} h ${duration} min`;
+  }
+  return typeof duration === 'number' && typeof unit === 'string'
+    ? `${duration} ${unit}`
+    : duration;
+}
+
 function normalizePrepStep({ value }: GroupedEntry, context: NormalizeContext): unknown {
   if (!isRecord(value)) {
     return normalizeString(value);
   }
   return {
-    text: normalizeString(getField(value, 'text')),
-    minutes: normalizeMinutes(getField(value, 'minutes'), context),
+    text: normalizeName(getField(value, 'text')),
+    minutes: normalizeMinutes(getDuration(value), context),
   };
 }
 
@@ -33,7 +51,7 @@ function normalizePrep(value: unknown, context: NormalizeContext): unknown {
   if (typeof value !== 'object' || value === null) {
     return findPlaceholder(value) ?? value;
   }
-  const entries = flattenGroups(value, ['text']);
+  const entries = flattenGroups(value, 'minutes');
   if (entries.length === 0) {
     context.notices.add('noPrep');
   }

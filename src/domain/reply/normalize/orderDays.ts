@@ -29,7 +29,7 @@ const RANK_READERS: ((label: string, weekStart: LocalDate) => number)[] = [
 
 /** Sorts by date, number or weekday. Returns null unless the labels are distinct days of one week. */
 export function orderDays(days: LabelledDay[], weekStart: LocalDate): LabelledDay[] | null {
-  if (days.some(({ label }) => typeof label !== 'string' && typeof label !== 'number')) {
+  if (days.some(({ label }) => typeof label !== 'string')) {
     return null;
   }
   for (const readRank of RANK_READERS) {

@@ -14,7 +14,7 @@ const RANGE = /\d[^\d]{0,8}(?:[-–—~]|\bto\b|\bor\b)[^\d]{0,3}\d/;
 const FRACTION = /^(?:(\d+) )?(\d+)[/⁄](\d+)$/;
 const DECIMAL = /^\d*[.,]?\d+$/;
 /** One separator before exactly three digits: thousands or decimals. */
-const AMBIGUOUS = /^([1-9]\d{0,2})([.,])\d{3}$/;
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Western or Indian grouping, with optional decimals after a different separator. */
 const GROUPED = /^([1-9]\d{0,2}([., '’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
 
@@ -45,27 +45,28 @@ export function splitAmount(text: string): Amount | null {
  * How to read `1,050` and `1.050`:
  * - `thousands`: both are 1050.
  * - `small`: both are 1050, but `812.375`, which would be implausibly large, has decimals.
+ * - `round`: as `small`, but `2.125`, which does not end in 0, has decimals too.
  * - `comma`: the comma groups thousands and the point is a decimal point.
  * - `none`: the point is a decimal point and the comma is ambiguous.
  */
-export type Grouping = 'thousands' | 'small' | 'comma' | 'none';
+export type Grouping = 'thousands' | 'small' | 'round' | 'comma' | 'none';
 
-function isThousands(wholeDigits: string, separator: string, grouping: Grouping): boolean {
-  if (separator === ',') {
-    return grouping !== 'none';
-  }
-  return grouping === 'thousands' || (grouping === 'small' && wholeDigits.length === 1);
-}
+const THOUSANDS_PATTERNS: Record<Grouping, RegExp | null> = {
+  thousands: /[.,]/,
+  small: /,|^\d\./,
+  round: /,|^\d\.\d\d0/,
+  comma: /,/,
+  none: null,
+};
 
 /** Returns the value of `digits`, or NaN if it has no single reading. */
 export function parseDigits(digits: string, grouping: Grouping): number {
   if (digits.startsWith('-')) {
     return -parseDigits(digits.slice(1), grouping);
   }
-  const [, wholeDigits, separator] = AMBIGUOUS.exec(digits) ?? [];
-  if (wholeDigits && separator) {
-    const thousands = isThousands(wholeDigits, separator, grouping);
-    return Number(thousands ? digits.replace(separator, '') : digits);
+  if (AMBIGUOUS.test(digits)) {
+    const isThousands = THOUSANDS_PATTERNS[grouping]?.test(digits);
+    return Number(isThousands ? digits.replace(/[.,]/, '') : digits);
   }
   if (DECIMAL.test(digits)) {
     return Number(digits.replace(',', '.'));

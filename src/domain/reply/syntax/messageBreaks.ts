@@ -9,9 +9,15 @@ const CHAT_LINE = new RegExp(
     String.raw`(?:sure\W+)?(?:here(?: is|['’]s) the (?:rest|remain)|continuing\b).*|json|copy code)$`,
   'i',
 );
-const INTRODUCTION = /^[A-Z]\S* \S+ .*:\s*$/;
-const JSON_LINE =
-  /["”'’]\s?:|["”'’\d][\]}]+(?:,|\s*$)|["”],?\s*$|^\s*(?:[{}\],:"“'‘]|\[(?!\w)|[\d.]+,?\s*$)|\w: ?(?:["'[{]|[\d.]+,)|',\s*$|^[\w ]*[\]}]/;
+/** A sentence that ends in a colon is prose, even if it quotes the JSON. */
+const INTRODUCTION = /^[A-Z][a-z'’]*[,!.]? \w.{0,160}: ?$/;
+const JSON_LINE_PATTERNS = [
+  /["”'’]\s?:/, // The end of a key
+  /^\s*[a-z]\w*: ?[^\s/]|\w: ?["“'‘[{]/, // An unquoted key
+  /^\s*(?:[{},:"“'‘]|\[(?!\w))/, // Punctuation first
+  /(?:[,"”'’[{]|^[\d. ]+)\s*$/, // Punctuation last, or the end of a number
+  /^[^[{]*[\]}]/, // A closing bracket without an opening one
+];
 
 export function sampleLine(text: string, index: number): string {
   return text.slice(index, index + LINE_SAMPLE_LENGTH).split('\n', 1)[0] ?? '';
@@ -52,7 +58,11 @@ export function isMessageEnd(text: string, index: number): boolean {
 export function findNextJsonLine(text: string, index: number): number {
   for (const match of text.slice(index).matchAll(/.+/g)) {
     const line = match[0].slice(0, LINE_SAMPLE_LENGTH);
-    if (JSON_LINE.test(line) && !isFence(line) && !INTRODUCTION.test(line)) {
+    if (
+      JSON_LINE_PATTERNS.some(pattern => pattern.test(line)) &&
+      !isFence(line) &&
+      !INTRODUCTION.test(line)
+    ) {
       return index + match.index;
     }
   }

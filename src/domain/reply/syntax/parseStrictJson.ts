@@ -3,13 +3,12 @@ import type { JsonRecord } from '../records';
 import { THREE_DECIMALS } from './repairScalar';
 import type { JsonDocument } from './scanJson';
 
-/** What usually follows a document's last brace. A wrong guess only costs a failed parse. */
-const END_MARKERS = ['```', '}\n\n'];
-
-function guessEndIndex(text: string, startIndex: number): number {
-  const markerIndexes = END_MARKERS.map(marker => text.indexOf(marker, startIndex));
-  const limit = Math.min(text.length, ...markerIndexes.filter(index => index >= 0));
-  return text.lastIndexOf('}', limit) + 1;
+/** A document usually ends before a fence or a blank line. A wrong guess only costs a failed parse. */
+function guessSource(text: string, startIndex: number): string {
+  const boundary = /```|\n\n/g;
+  boundary.lastIndex = startIndex;
+  const block = text.slice(startIndex, boundary.exec(text)?.index);
+  return block.slice(0, block.lastIndexOf('}') + 1);
 }
 
 /** Returns the number of keys at every level, or NaN if `container` nests too deeply. */
@@ -28,20 +27,26 @@ function countKeys(container: object, depth: number): number {
   return keyCount;
 }
 
+/** `source` starts with a brace. Returns null if it is not valid JSON. */
+export function parseJsonObject(source: string): JsonRecord | null {
+  try {
+    return JSON.parse(source);
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Reads the object at `startIndex` with the native parser. Returns null if that fails or could have
  * lost something: `JSON.parse` keeps only the last of two equal keys, and reads `1.050` as 1.05.
  */
 export function parseStrictJson(text: string, startIndex: number): JsonDocument | null {
-  const endIndex = guessEndIndex(text, startIndex);
-  const source = text.slice(startIndex, endIndex);
-  let value: JsonRecord;
-  try {
-    value = JSON.parse(source);
-  } catch {
+  const source = guessSource(text, startIndex);
+  const value = parseJsonObject(source);
+  if (!value) {
     return null;
   }
   const hasEveryKey = countKeys(value, 1) === source.split('":').length - 1;
   const mayHaveLostData = !hasEveryKey || THREE_DECIMALS.test(source) || source.includes('"...":');
-  return mayHaveLostData ? null : { value, endIndex };
+  return mayHaveLostData ? null : { value, endIndex: startIndex + source.length };
 }

@@ -56,6 +56,8 @@ export function classifyUnexpectedToken(text: string, index: number): ScanFailur
   if (startsLine && startsMessageGap(text, index, isAfterBlankLine)) {
     return new ScanFailure('interrupted', previousLineEnd);
   }
-  const remark = /^[^"“{}\]]*/.exec(line)?.[0] ?? '';
-  return new ScanFailure(isPlaceholderRemark(remark, true) ? 'placeholder' : 'syntax', index);
+  const [, remark = '', nextCharacter] = /^([^"“{}\]]*)(.?)/.exec(line) ?? [];
+  const isEndOfString = nextCharacter === '"';
+  const isPlaceholder = !isEndOfString && isPlaceholderRemark(remark, true);
+  return new ScanFailure(isPlaceholder ? 'placeholder' : 'syntax', index);
 }

@@ -1,4 +1,5 @@
 import { hasBlankLine, isMessageEnd, skipWhitespace } from './messageBreaks';
+import { canEndString, getInnerQuoteRole } from './quoteRules';
 import { decodeString } from './repairScalar';
 import { ScanFailure } from './scanFailure';
 
@@ -6,65 +7,27 @@ const CURLY_DOUBLE_STOPS = /["“”\\\n]|```/g;
 const CURLY_SINGLE_STOPS = /['‘’\\\n]|```/g;
 /** For each opening delimiter, the characters at which the scan has to decide something. */
 const STOPS_BY_DELIMITER = new Map([
-  ['"', /["\\\n]|```/g],
+  // A curly mark ends a straight string only where autocorrect changed one delimiter of the two.
+  ['"', /["\\\n]|```|“[^“”"\\\n]*”|”(?=, ?["“]\w+["”]:|\}[,\]\n]|,?\n)/g],
   ["'", /['\\\n]|```/g],
+  ['`', /```|[`\\\n]/g],
   ['“', CURLY_DOUBLE_STOPS],
   ['”', CURLY_DOUBLE_STOPS],
   ['„', CURLY_DOUBLE_STOPS],
   ['‘', CURLY_SINGLE_STOPS],
   ['’', CURLY_SINGLE_STOPS],
 ]);
-
-const NEXT_ENTRY = String.raw`["“”„'‘’{[]|[\w$]+ ?(?::|\n|$)|(?:[\d.-]+|true|false|null) ?[,\]]`;
-const ENTRY_END = String.raw`[\]}\n#…]|\/[/*]|\/?$|\.\.\.|\x60{3}`;
-/** What can follow the closing delimiter of a value. */
-const AFTER_VALUE = new RegExp(
-  String.raw`[ \t]*(?:${ENTRY_END}|,[ \t]*(?:${NEXT_ENTRY}|${ENTRY_END}|[,(</]))|[ \t]+(?:["“'‘{]|\w+:)`,
-  'y',
-);
-const AFTER_KEY = /\s*:|[ \t]*(?:\n|$|```)/y;
-
-const WORD_CHARACTER = /[^\s!-/:-@[-`{-~“”‘’]/;
-const MEASURE_CHARACTER = /[\d¼½¾]/;
 const SENTENCE_END = /[.!?:)]/;
 
-export function isStringDelimiter(character: string): boolean {
-  return STOPS_BY_DELIMITER.has(character);
+export function isStringStart(text: string, index: number): boolean {
+  return STOPS_BY_DELIMITER.has(text.charAt(index)) && !text.startsWith('```', index);
 }
 
-function matchesAt(pattern: RegExp, text: string, index: number): boolean {
-  pattern.lastIndex = index;
-  return pattern.test(text);
-}
-
-type QuoteRole = 'opening' | 'closing' | 'text' | 'invalid';
-
-/** Classifies an unescaped quotation mark that does not end its string. */
-function getInnerQuoteRole(text: string, index: number, isQuotationOpen: boolean): QuoteRole {
-  const [previous, next] = [text.charAt(index - 1), text.charAt(index + 1)];
-  const isSingle = "'‘’".includes(text.charAt(index));
-  if (next === ':') {
-    // The end of a key: the string has lost its own end.
-    return 'invalid';
-  }
-  if (isSingle && WORD_CHARACTER.test(previous) && WORD_CHARACTER.test(next)) {
-    return 'text';
-  }
-  if (isQuotationOpen) {
-    return 'closing';
-  }
-  if ((isSingle ? WORD_CHARACTER : MEASURE_CHARACTER).test(previous)) {
-    return 'text';
-  }
-  return /[\s("“'‘—–/-]/.test(previous) && /\S/.test(next) ? 'opening' : 'invalid';
-}
-
-/** Tests for the inch sign in `"a 10" // 25 cm pan"`, which looks like an end before a comment. */
-function isInchSignBeforeSlashes(text: string, index: number): boolean {
-  return (
-    text.startsWith(' //', index + 1) &&
-    /^\d[^\n]{4}[^\n"]*"[,\]}\n]/.test(text.slice(index - 1, index + 80))
-  );
+/** A string that runs over the document's closing brackets has lost its end, and was not cut off. */
+function describeOpenString(text: string, startIndex: number, endIndex: number): ScanFailure {
+  return /\]\s*\}$/.test(text.slice(startIndex, endIndex).trimEnd())
+    ? new ScanFailure('syntax', startIndex)
+    : new ScanFailure('interrupted', endIndex, true);
 }
 
 /**
@@ -78,47 +41,46 @@ export function scanString(
 ): { value: string; endIndex: number } {
   const stops = STOPS_BY_DELIMITER.get(text.charAt(startIndex)) ?? CURLY_DOUBLE_STOPS;
   let isQuotationOpen = false;
+  // If the string turns out to be broken, its first blank line was the end of a message.
   let blankLineIndex: number | undefined;
-  const createInterruption = (index: number) =>
-    new ScanFailure('interrupted', blankLineIndex ?? index, true);
-
   let searchIndex = startIndex + 1;
-  while (matchesAt(stops, text, searchIndex)) {
-    const index = stops.lastIndex - 1;
-    const character = text.charAt(index);
-    searchIndex = index + 1;
-    if (character === '\\') {
+
+  for (;;) {
+    stops.lastIndex = searchIndex;
+    const { index, 0: stop } = stops.exec(text) ?? { index: text.length, 0: '' };
+    searchIndex = index + stop.length;
+    if (stop === '' || stop === '```') {
+      throw describeOpenString(text, startIndex, blankLineIndex ?? index);
+    }
+    if (stop === '\\') {
       searchIndex += text.charAt(searchIndex) === '\n' ? 0 : 1;
-    } else if (character === '`') {
-      throw createInterruption(index - 2);
-    } else if (character === '\n') {
+    } else if (stop === '\n') {
       searchIndex = skipWhitespace(text, index);
       const isBlank = hasBlankLine(text.slice(index, searchIndex));
       if (isMessageEnd(text, index) || (isBlank && !SENTENCE_END.test(text.charAt(index - 1)))) {
-        throw createInterruption(index);
+        throw describeOpenString(text, startIndex, blankLineIndex ?? index);
       }
       if (isKey) {
         throw new ScanFailure('syntax', startIndex);
       }
       blankLineIndex ??= isBlank ? index : undefined;
-    } else {
-      if (
-        !isQuotationOpen &&
-        matchesAt(isKey ? AFTER_KEY : AFTER_VALUE, text, searchIndex) &&
-        !isInchSignBeforeSlashes(text, index)
-      ) {
-        const value = decodeString(text.slice(startIndex + 1, index));
-        if (value === null) {
-          throw new ScanFailure('syntax', startIndex);
-        }
-        return { value, endIndex: searchIndex };
+    } else if (stop.length > 1) {
+      // A complete curly quotation inside straight delimiters is text.
+      continue;
+    } else if (!isQuotationOpen && canEndString(text, index, isKey)) {
+      const value = decodeString(text.slice(startIndex + 1, index));
+      if (value === null) {
+        throw new ScanFailure('syntax', startIndex);
       }
+      return { value, endIndex: searchIndex };
+    } else {
       const role = getInnerQuoteRole(text, index, isQuotationOpen);
       if (role === 'invalid') {
-        throw blankLineIndex ? createInterruption(index) : new ScanFailure('syntax', startIndex);
+        throw blankLineIndex
+          ? describeOpenString(text, startIndex, blankLineIndex)
+          : new ScanFailure('syntax', startIndex);
       }
       isQuotationOpen = role === 'opening' || (isQuotationOpen && role === 'text');
     }
   }
-  throw createInterruption(text.length);
 }

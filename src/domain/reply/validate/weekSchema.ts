@@ -16,7 +16,7 @@ const OBJECT_RULE = 'must be an object';
 const MEAL_COUNT_RULE = `must have ${MINIMUM_MEALS_PER_DAY} to ${MAXIMUM_MEALS_PER_DAY} entries`;
 
 const textSchema = z.string('must be text');
-const nameSchema = textSchema.min(1, 'must not be empty');
+
 const numberSchema = z.number('must be a number');
 const amountSchema = numberSchema.min(0, 'must be at least 0');
 
@@ -29,14 +29,14 @@ function createListSchema<Shape extends z.ZodRawShape>(shape: Shape) {
 }
 
 const mealsSchema = createListSchema({
-  name: nameSchema,
+  name: textSchema,
   type: z.enum(MEAL_TYPES, `must be one of ${MEAL_TYPES.join(', ')}`),
   servings: addMaximum(numberSchema.positive('must be more than 0'), MAXIMUM_SERVINGS),
   kcal: addMaximum(amountSchema, MAXIMUM_MEAL_KCAL),
   proteinG: amountSchema,
   carbsG: amountSchema,
   fatG: amountSchema,
-  ingredients: createListSchema({ name: nameSchema, grams: amountSchema, aisle: textSchema }),
+  ingredients: createListSchema({ name: textSchema, grams: amountSchema, aisle: textSchema }),
   steps: z.array(textSchema, LIST_RULE),
 })
   .min(MINIMUM_MEALS_PER_DAY, MEAL_COUNT_RULE)
@@ -50,13 +50,13 @@ function createWeekSchema(priceLimit: number): z.ZodType<ImportedWeek> {
       `must have ${DAYS_PER_WEEK} entries`,
     ),
     shopping: createListSchema({
-      name: nameSchema,
+      name: textSchema,
       qty: amountSchema,
       unit: textSchema,
       aisle: textSchema,
       price: addMaximum(amountSchema, priceLimit),
     }),
-    prep: createListSchema({ text: nameSchema, minutes: amountSchema }),
+    prep: createListSchema({ text: textSchema, minutes: amountSchema }),
   });
 }
 

@@ -49,7 +49,7 @@ export function formatOutcome({ exercise, outcome, failureCount }: LoadChange): 
 
 /** Returns `Upper / Lower · 4 days`. */
 export function formatProgramName(daysPerWeek: TrainingDays): string {
-  return `${PROGRAMS[daysPerWeek].name} · ${daysPerWeek} days`;
+  return `${PROGRAMS[daysPerWeek].name} · ${daysPerWeek}\u00a0days`;
 }
 
 /** Returns `Squat and 5 more lifts`. */

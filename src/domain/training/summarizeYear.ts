@@ -3,7 +3,7 @@ import { getLiftedKg, isAttempted } from './progression';
 import { calculateVolumeKg, hasDoneSets } from './sets';
 import type { Session } from './types';
 
-export interface YearSummary {
+interface YearSummary {
   sessionCount: number;
   volumeKg: number;
   mainLifts: { name: string; firstKg: number; bestKg: number }[];

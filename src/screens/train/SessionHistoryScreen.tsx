@@ -14,8 +14,7 @@ import { Column } from '../../components/Stack';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { formatDate } from '../../domain/common/formatDate';
 import { formatCount, formatNumber } from '../../domain/common/formatNumber';
-import { formatSetProgress } from '../../domain/training/formatTraining';
-import { calculateVolumeKg, hasDoneSets } from '../../domain/training/sets';
+import { calculateVolumeKg, countDoneSets, hasDoneSets } from '../../domain/training/sets';
 import type { SessionLog } from '../../domain/training/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -26,7 +25,8 @@ const SessionRow = memo(function SessionRowContent({ log }: { log: SessionLog })
   const navigation = useNavigation();
   const isSkipped = !hasDoneSets(log);
   const dateColor = isSkipped ? 'secondaryText' : 'brand';
-  const totals = `${formatSetProgress(log)} · ${formatNumber(calculateVolumeKg(log.exercises))} kg`;
+  const setCount = formatCount(countDoneSets(log.exercises), 'set');
+  const totals = `${setCount} · ${formatNumber(calculateVolumeKg(log.exercises))} kg`;
   return (
     <ListRow
       leading={

@@ -54,10 +54,11 @@ const WeekStrip = memo(function WeekStripContent() {
 });
 
 export function WeekCard({ title, week }: { title: string; week: number }) {
+  const styles = useStyles();
   return (
     <SummaryCard>
-      <Row wrap justify="space-between" align="baseline" gap={2}>
-        <AppText role="heading" variant="heading" color="summaryText">
+      <Row wrap justify="space-between" align="baseline" gap={0}>
+        <AppText role="heading" variant="heading" color="summaryText" style={styles.title}>
           {title}
         </AppText>
         <AppText variant="small" color="summarySecondaryText">
@@ -70,6 +71,7 @@ export function WeekCard({ title, week }: { title: string; week: number }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  title: { marginRight: SPACING.small },
   day: {
     alignItems: 'center',
     gap: 2,

@@ -3,7 +3,7 @@ import type { SessionLog } from '../../domain/training/types';
 import { sessionCorrected, sessionLogged, sessionReopened } from './actions';
 
 /** Finished and skipped sessions, keyed by `YYYY-MM`, each month oldest first. */
-export type TrainingHistoryState = Record<string, SessionLog[]>;
+type TrainingHistoryState = Record<string, SessionLog[]>;
 
 const initialState: TrainingHistoryState = {};
 

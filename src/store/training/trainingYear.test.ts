@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { buildProfile } from '../../../test/buildProfile';
 import { createFakeServices } from '../../../test/fakeServices';
 import { logPlannedSession } from '../../../test/logPlannedSession';
+import { openTestStore, waitForWrites } from '../../../test/openTestStore';
 import { addDays } from '../../domain/common/dates';
 import { applySession } from '../../domain/training/progression';
 import { sessionLogSchema, trainingStateSchema } from '../../domain/training/types';
@@ -69,10 +70,13 @@ describe.each([3, 4, 5])('a year of the %i-day program', daysPerWeek => {
     expect(state.training.lifts).toEqual(finishedState.training.lifts);
   });
 
-  test('leaves state.training under 32 KB with a session in progress', () => {
-    const store = startNextYear();
+  test('does not raise the write for one logged set to 32 KB', async () => {
+    const { services, store } = await openTestStore(startNextYear().getState());
+    const setMany = jest.spyOn(services.storage, 'setMany');
     store.dispatch(editSet(TICK));
-    expect(JSON.stringify(store.getState().training).length).toBeLessThan(32_000);
+    await waitForWrites(store);
+    expect(setMany).toHaveBeenCalledTimes(1);
+    expect(JSON.stringify(setMany.mock.calls[0]).length).toBeLessThan(32_000);
   });
 });
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildProfile } from '../../../test/buildProfile';
+import { createOnboardedStore } from '../../../test/createOnboardedStore';
 import { createFakeServices } from '../../../test/fakeServices';
 import { logPlannedSession } from '../../../test/logPlannedSession';
 import { openTestStore, waitForWrites } from '../../../test/openTestStore';
@@ -19,7 +19,7 @@ import { nextYearStarted } from './trainingSlice';
 
 const TICK = { exerciseIndex: 0, setIndex: 0, changes: { done: true } };
 
-const createStore = () => createAppStore(createFakeServices(), { profile: buildProfile() });
+const createStore = () => createOnboardedStore().store;
 const advanceDay = store => store.dispatch(dayChanged(addDays(store.getState().today, 1)));
 
 /** Trains on each due day. Each set with a target over 100 kg misses one rep. */

@@ -16,7 +16,7 @@ test.describe('adding', () => {
   test('a suggestion with grams fills in the macros', async ({ page }) => {
     await getField(page, 'Ingredient 1').fill('bana');
     await pressButton(page, 'Banana, peeled');
-    await page.keyboard.type('200');
+    await getField(page, 'Grams of ingredient 1').fill('200');
     await expect(getField(page, 'Calories')).toHaveValue('178');
   });
 
@@ -110,6 +110,12 @@ test.describe('editing', () => {
   test('a step can be moved up', async ({ page }) => {
     await pressButton(page, 'Move step 2 up');
     await expect(getField(page, 'Step 2')).toHaveValue('Brown the lamb.');
+  });
+
+  test('“Undo” puts a removed step back', async ({ page }) => {
+    await pressButton(page, 'Remove step 1');
+    await pressButton(page, 'Undo');
+    await expect(getField(page, 'Step 1')).toHaveValue('Brown the lamb.');
   });
 
   test('a removed ingredient leaves the recipe', async ({ page }) => {

@@ -59,6 +59,16 @@ test.describe('grid', () => {
     await expect(getCards(page)).toHaveCount(0);
   });
 
+  test('a second tap on the tab scrolls back to the top', async ({ page }) => {
+    const heading = page.getByRole('heading', { name: 'Meals' });
+    await getCards(page)
+      .nth(7)
+      .evaluate(card => card.scrollIntoView());
+    await expect(heading).not.toBeInViewport();
+    await openTab(page, 'Meals');
+    await expect(heading).toBeInViewport();
+  });
+
   test('sorting by protein lists the richest meal first', async ({ page }) => {
     await chooseSheetOption(page, 'Most protein');
     await expect(getCards(page).first()).toContainText('pulled pork burritos');
@@ -101,6 +111,18 @@ test.describe('detail', () => {
     await page.getByRole('checkbox', { name: 'Favourites' }).click();
     await expect(getCards(page)).toContainText([OWN_MEAL_NAME, CATALOGUE_MEAL.name]);
     await expect(getCards(page)).toHaveCount(2);
+  });
+
+  test('“Swap into plan” puts the meal in the chosen slot', async ({ page }) => {
+    await openMeal(page, NO_RECIPE_MEAL_NAME);
+    await pressButton(page, 'Swap into plan');
+    await page.getByRole('combobox', { name: 'Day' }).selectOption({ label: 'Today' });
+    await page.getByRole('combobox', { name: 'Slot' }).selectOption({ index: 1 });
+    await page.getByRole('dialog').getByRole('button', { name: /^Swap/ }).click();
+    await pressButton(page, 'Back');
+    await openTab(page, 'Today');
+    await expect(page.getByRole('checkbox', { name: NO_RECIPE_MEAL_NAME })).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: OWN_MEAL_NAME })).toHaveCount(0);
   });
 
   test('a catalogue meal cannot be deleted', async ({ page }) => {

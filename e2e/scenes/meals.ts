@@ -81,8 +81,12 @@ export const scenes: Scene[] = [
   ),
 
   createScene('form-new', 'onboarded', openNewMealForm),
-  createScene('form-suggestions', 'onboarded', openNewMealForm, page =>
-    getField(page, 'Ingredient 1').fill('chick'),
+  createScene(
+    'form-suggestions',
+    'onboarded',
+    openNewMealForm,
+    page => getField(page, 'Ingredient 1').fill('chick'),
+    scrollToHeading('Ingredients'),
   ),
   createScene(
     'form-errors',

@@ -8,7 +8,6 @@ import { createAppStore } from '../../store/createAppStore';
 import { selectAllMeals } from '../../store/meals/selectors';
 import { MealBrowser } from './MealBrowser';
 
-jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

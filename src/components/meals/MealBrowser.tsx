@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Meal } from '../../domain/meals/types';
@@ -18,10 +18,11 @@ interface MealBrowserProps {
   /** Shows each card as a checkbox and adds the “Picked” chip. */
   selectedIds?: readonly string[];
   onPressMeal: (meal: Meal) => void;
+  ref?: Ref<FlatList<Meal>>;
 }
 
 /** The searchable meal grid. It fills its parent and scrolls by itself. */
-export function MealBrowser({ header, selectedIds, onPressMeal }: MealBrowserProps) {
+export function MealBrowser({ header, selectedIds, onPressMeal, ref }: MealBrowserProps) {
   const [filters, setFilters] = useState(DEFAULT_BROWSER_FILTERS);
   const meals = useMealResults(filters, selectedIds);
   const contentStyle = useScreenContentStyle();
@@ -47,6 +48,7 @@ export function MealBrowser({ header, selectedIds, onPressMeal }: MealBrowserPro
     <FlatList
       // `numColumns` cannot change on a mounted list.
       key={String(hasColumns)}
+      ref={ref}
       numColumns={hasColumns ? 2 : 1}
       data={meals}
       renderItem={renderMeal}

@@ -13,7 +13,7 @@ import { Touchable } from '../Touchable';
 import { FavouriteButton } from './FavouriteButton';
 import { SOURCE_LABELS } from './mealLabels';
 
-const PICTURE_HEIGHT = 112;
+const PICTURE_HEIGHT = 106;
 
 interface MealCardProps {
   meal: Meal;

@@ -130,7 +130,7 @@ export function MealSearchControls(props: MealSearchControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  fieldButtons: { marginRight: -SPACING.betweenCards },
+  fieldButtons: { marginLeft: -SPACING.small, marginRight: -SPACING.betweenCards },
   summary: { marginVertical: -SPACING.small },
   count: { flex: 1 },
 });

@@ -84,6 +84,12 @@ describe('rows', () => {
     expect(steps.map(step => step.text)).toEqual(expectedSteps);
   });
 
+  test('a restored ingredient returns to its index with an unused key', () => {
+    const row = { key: 0, name: 'Apple', grams: '90' };
+    const { ingredients } = applyActions({ type: 'ingredientRestored', index: 0, row });
+    expect(ingredients).toMatchObject([{ key: 1, name: 'Apple' }, { key: 0 }]);
+  });
+
   test('a row added after a removal has an unused key', () => {
     const values = reduceMealForm(threeSteps, { type: 'stepRemoved', key: 0 });
     const { steps } = reduceMealForm(values, { type: 'stepAdded' });

@@ -7,6 +7,7 @@ import {
   type IngredientInput,
   type MacroKey,
   type MealFormValues,
+  type StepInput,
 } from './mealFormValues';
 import type { Meal } from './types';
 
@@ -17,10 +18,12 @@ export type MealFormAction =
   | { type: 'ingredientAdded' }
   | { type: 'ingredientChanged'; key: number; changes: Partial<Omit<IngredientInput, 'key'>> }
   | { type: 'ingredientRemoved'; key: number }
+  | { type: 'ingredientRestored'; index: number; row: IngredientInput }
   | { type: 'stepAdded' }
   | { type: 'stepChanged'; key: number; text: string }
   | { type: 'stepMovedUp'; key: number }
   | { type: 'stepRemoved'; key: number }
+  | { type: 'stepRestored'; index: number; row: StepInput }
   | { type: 'macroTyped'; macroKey: MacroKey; text: string }
   | { type: 'calculatedMacrosRestored' };
 
@@ -61,6 +64,11 @@ function updateRow<Row extends { key: number }>(rows: Row[], key: number, change
   return rows.map(row => (row.key === key ? { ...row, ...changes } : row));
 }
 
+/** Gives `row` a new key, because a row added since its removal may have taken its old one. */
+function insertRow<Row extends { key: number }>(rows: Row[], index: number, row: Row): Row[] {
+  return [...rows.slice(0, index), { ...row, key: getNextRowKey(rows) }, ...rows.slice(index)];
+}
+
 function moveRowUp<Row extends { key: number }>(rows: Row[], key: number): Row[] {
   const index = rows.findIndex(row => row.key === key);
   if (index < 1) {
@@ -87,6 +95,8 @@ export function reduceMealForm(values: MealFormValues, action: MealFormAction): 
       };
     case 'ingredientRemoved':
       return { ...values, ingredients: ingredients.filter(row => row.key !== action.key) };
+    case 'ingredientRestored':
+      return { ...values, ingredients: insertRow(ingredients, action.index, action.row) };
     case 'stepAdded':
       return { ...values, steps: [...steps, { key: getNextRowKey(steps), text: '' }] };
     case 'stepChanged':
@@ -95,6 +105,8 @@ export function reduceMealForm(values: MealFormValues, action: MealFormAction): 
       return { ...values, steps: moveRowUp(steps, action.key) };
     case 'stepRemoved':
       return { ...values, steps: steps.filter(row => row.key !== action.key) };
+    case 'stepRestored':
+      return { ...values, steps: insertRow(steps, action.index, action.row) };
     case 'macroTyped':
       return {
         ...values,

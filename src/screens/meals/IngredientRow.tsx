@@ -4,9 +4,10 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
+import { useShowToast } from '../../components/Toast';
 import { SPACING } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
-import type { IngredientInput } from '../../domain/meals/mealFormValues';
+import { isBlankIngredient, type IngredientInput } from '../../domain/meals/mealFormValues';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { IngredientSuggestions } from './IngredientSuggestions';
 import type { MealForm } from './useMealForm';
@@ -27,12 +28,21 @@ export const IngredientRow = memo(function IngredientRowView(props: IngredientRo
   const { row, rowNumber, error, autoFocus, dispatch, registerInput } = props;
   const styles = useStyles();
   const colors = useColors();
+  const showToast = useShowToast();
   const { fontScale } = useWindowDimensions();
   const gramsInputRef = useRef<TextInput | null>(null);
   const [isSuggesting, setIsSuggesting] = useState(false);
 
   const changeRow = (changes: Partial<IngredientInput>) =>
     dispatch({ type: 'ingredientChanged', key: row.key, changes });
+
+  function removeRow() {
+    dispatch({ type: 'ingredientRemoved', key: row.key });
+    if (!isBlankIngredient(row)) {
+      const restoreRow = () => dispatch({ type: 'ingredientRestored', index: rowNumber - 1, row });
+      showToast({ message: 'Ingredient removed', action: { label: 'Undo', onPress: restoreRow } });
+    }
+  }
 
   const gramsControls = (
     <>
@@ -60,7 +70,7 @@ export const IngredientRow = memo(function IngredientRowView(props: IngredientRo
         icon="close"
         color="secondaryText"
         label={`Remove ingredient ${rowNumber}`}
-        onPress={() => dispatch({ type: 'ingredientRemoved', key: row.key })}
+        onPress={removeRow}
         style={styles.removeButton}
       />
     </>

@@ -1,15 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { MealBrowser } from '../../components/meals/MealBrowser';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { formatCount } from '../../domain/common/formatNumber';
+import type { Meal } from '../../domain/meals/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectAllMeals } from '../../store/meals/selectors';
 
 export function MealsScreen() {
   const navigation = useNavigation();
   const mealCount = useAppSelector(state => selectAllMeals(state).length);
+  const listRef = useRef<FlatList<Meal>>(null);
+  useScrollToTop(listRef);
+
   const header = (
     <TabHeader
       overline={formatCount(mealCount, 'recipe')}
@@ -27,6 +33,7 @@ export function MealsScreen() {
   return (
     <Screen isScrollable={false}>
       <MealBrowser
+        ref={listRef}
         header={header}
         onPressMeal={meal => navigation.navigate('MealDetail', { mealId: meal.id })}
       />

@@ -25,7 +25,7 @@ export function IngredientsSection({ form }: { form: MealForm }) {
           row={row}
           rowNumber={index + 1}
           error={errors[`ingredientName.${row.key}`] ?? errors[`ingredientGrams.${row.key}`]}
-          autoFocus={hasAddedRow}
+          autoFocus={hasAddedRow && row.name === ''}
           dispatch={dispatch}
           registerInput={registerInput}
         />
@@ -50,7 +50,7 @@ export function StepsSection({ form: { values, dispatch } }: { form: MealForm })
           key={row.key}
           row={row}
           rowNumber={index + 1}
-          autoFocus={hasAddedRow}
+          autoFocus={hasAddedRow && row.text === ''}
           dispatch={dispatch}
         />
       ))}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
+import { useShowToast } from '../../components/Toast';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import type { StepInput } from '../../domain/meals/mealFormValues';
 import type { MealForm } from './useMealForm';
@@ -17,6 +18,16 @@ interface StepRowProps extends Pick<MealForm, 'dispatch'> {
 
 export const StepRow = memo(function StepRowView(props: StepRowProps) {
   const { row, rowNumber, autoFocus, dispatch } = props;
+  const showToast = useShowToast();
+
+  function removeRow() {
+    dispatch({ type: 'stepRemoved', key: row.key });
+    if (row.text.trim() !== '') {
+      const restoreRow = () => dispatch({ type: 'stepRestored', index: rowNumber - 1, row });
+      showToast({ message: 'Step removed', action: { label: 'Undo', onPress: restoreRow } });
+    }
+  }
+
   const buttons = (
     <Column style={styles.buttons}>
       <IconButton
@@ -24,7 +35,7 @@ export const StepRow = memo(function StepRowView(props: StepRowProps) {
         icon="close"
         color="secondaryText"
         label={`Remove step ${rowNumber}`}
-        onPress={() => dispatch({ type: 'stepRemoved', key: row.key })}
+        onPress={removeRow}
       />
       {rowNumber > 1 && (
         <IconButton

@@ -22,7 +22,7 @@ const PLAIN_WATER = /^((hot|cold|warm|boiling|tap) )?water$|^ice( cubes)?$/i;
 interface MacroCalculation {
   /** The total of the bundled ingredients that have valid grams, or null if there is none. */
   macros: Macros | null;
-  /** The named ingredients, water aside, that are not bundled and so are missing from `macros`. */
+  /** The ingredients with grams, water aside, that are not bundled and so not in `macros`. */
   uncountedNames: string[];
 }
 
@@ -42,6 +42,7 @@ export function calculateFormMacros(rows: readonly IngredientInput[]): MacroCalc
         ? mapMacros(key => roundToDecimals(total[key], key === 'kcal' ? 0 : 1))
         : null,
     uncountedNames: rows
+      .filter(row => row.grams.trim() !== '')
       .map(row => row.name.trim())
       .filter(name => name !== '' && !PLAIN_WATER.test(name) && !findCatalogueIngredient(name)),
   };

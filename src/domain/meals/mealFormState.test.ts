@@ -55,6 +55,10 @@ describe('macros', () => {
     expect(listUncountedNames(values)).toEqual(['Gran’s chutney']);
   });
 
+  test('do not report an ingredient before it has grams', () => {
+    expect(listUncountedNames(applyActions(setIngredient(0, 'chick', '')))).toEqual([]);
+  });
+
   test('do not report water as left out', () => {
     expect(listUncountedNames(applyActions(setIngredient(0, 'Boiling water', '200')))).toEqual([]);
   });

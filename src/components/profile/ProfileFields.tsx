@@ -1,11 +1,7 @@
-import { SPACING } from '../../constants/layout';
-import type { Weekday } from '../../domain/common/dates';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
 import { PickerField } from '../PickerField';
-import { Column, Row } from '../Stack';
 import { NumberField, TextField } from '../TextField';
-import { CURRENCY_OPTIONS, WEEKDAY_OPTIONS } from './profileOptions';
+import { CURRENCY_OPTIONS } from './profileOptions';
 import type { ProfileFormProps } from './useProfileForm';
 
 export function FieldError({ message }: { message?: string }) {
@@ -19,38 +15,6 @@ export function FieldError({ message }: { message?: string }) {
 export function AgeField({ form }: ProfileFormProps) {
   return (
     <NumberField label="Age" unit="years" inputMode="numeric" {...form.getTextFieldProps('age')} />
-  );
-}
-
-export function WeekdaysField({ form }: ProfileFormProps) {
-  const { trainingWeekdays } = form.values;
-
-  function toggleWeekday(weekday: Weekday) {
-    const weekdays = trainingWeekdays.includes(weekday)
-      ? trainingWeekdays.filter(selected => selected !== weekday)
-      : [...trainingWeekdays, weekday];
-    form.updateValues({ trainingWeekdays: weekdays.sort((first, second) => first - second) });
-    form.validateFields(['trainingWeekdays']);
-  }
-
-  return (
-    <Column gap={SPACING.tiny}>
-      <AppText variant="smallLabel" color="secondaryText">
-        Which days?
-      </AppText>
-      <Row wrap role="group" aria-label="Training weekdays">
-        {WEEKDAY_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role="checkbox"
-            label={label}
-            isSelected={trainingWeekdays.includes(value)}
-            onPress={() => toggleWeekday(value)}
-          />
-        ))}
-      </Row>
-      <FieldError message={form.getError('trainingWeekdays')} />
-    </Column>
   );
 }
 

@@ -1,15 +1,16 @@
-import type { LocalDate } from '../common/dates';
 import { formatDate } from '../common/formatDate';
 import { formatNumber } from '../common/formatNumber';
 import type { GoalInput } from '../route/limits';
 import { getGoalDate } from '../route/phases';
-import { planRoute } from '../route/planRoute';
+import type { Phase } from '../route/types';
 
-/** Returns the change of weight and its estimated date, for display while the goal is chosen. */
-export function describeGoal(goal: GoalInput, today: LocalDate): { title: string; detail: string } {
+/** Returns the change of weight and the date on which `phases` reach it, as text for the user. */
+export function describeGoal(
+  goal: GoalInput,
+  phases: readonly Phase[],
+): { title: string; detail: string } {
   const changeKg = goal.goalWeightKg - goal.weightKg;
   const amount = `${formatNumber(Math.abs(changeKg), 2)} kg`;
-  const phases = planRoute({ ...goal, startDate: today });
   if (phases.length === 1) {
     return { title: 'Stay where you are', detail: 'You’ll eat to hold your weight.' };
   }

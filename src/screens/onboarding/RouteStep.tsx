@@ -25,7 +25,7 @@ export function RouteStep({ answers, onBack }: { answers: ProfileAnswers; onBack
   const { haptics } = useServices();
   const preview = previewFirstRoute(answers, useAppSelector(selectToday));
   const phaseType = getCurrentPhase(preview.phases).type;
-  const goal = `${formatNumber(answers.profile.goalWeightKg, 2)} kg`;
+  const goal = `${formatNumber(answers.profile.goalWeightKg, 2)}\u00A0kg`;
 
   function handleStart() {
     haptics.play('success');

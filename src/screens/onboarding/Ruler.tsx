@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -15,6 +15,8 @@ import { createThemedStyles } from '../../hooks/useTheme';
 const TICK_SPACING = 12;
 const LABEL_INTERVAL = 5;
 const LABEL_WIDTH = 48;
+/** In ticks. Ignores the sub-pixel error of a jump, which would round off a typed decimal. */
+const CHANGE_THRESHOLD = 0.5;
 
 interface RulerRange {
   minimum: number;
@@ -43,30 +45,32 @@ const Ticks = memo(function TickList({ minimum, maximum }: RulerRange) {
 });
 
 interface RulerProps extends RulerRange {
-  /** Null leaves the ruler where it is. */
-  value: number | null;
+  /** The ruler jumps to this value when it changes. Null leaves the ruler where it is. */
+  targetValue: number | null;
   /** Called with an integer when scrolling brings another tick under the needle. */
   onChange: (value: number) => void;
 }
 
 /** Hidden from screen readers, which use the text input beside it. */
-export function Ruler({ minimum, maximum, value, onChange }: RulerProps) {
+export function Ruler({ minimum, maximum, targetValue, onChange }: RulerProps) {
   const styles = useStyles();
   const [width, handleLayout] = useLayoutWidth();
   const scrollViewRef = useRef<ScrollView>(null);
-  // The value under the needle. It distinguishes a typed `value` from one that scrolling produced.
-  const needleValueRef = useRef<number | null>(null);
+  const needleValueRef = useRef(targetValue ?? minimum);
 
-  function scrollToValue(targetValue: number) {
-    needleValueRef.current = targetValue;
-    scrollViewRef.current?.scrollTo({ x: (targetValue - minimum) * TICK_SPACING, animated: false });
-  }
+  const scrollToValue = useCallback(
+    (value: number) => {
+      needleValueRef.current = value;
+      scrollViewRef.current?.scrollTo({ x: (value - minimum) * TICK_SPACING, animated: false });
+    },
+    [minimum],
+  );
 
   useEffect(() => {
-    if (value !== null && value !== needleValueRef.current) {
-      scrollToValue(value);
+    if (targetValue !== null) {
+      scrollToValue(targetValue);
     }
-  });
+  }, [scrollToValue, targetValue]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     // A throttled event can arrive after unmounting, with an offset of 0.
@@ -74,7 +78,7 @@ export function Ruler({ minimum, maximum, value, onChange }: RulerProps) {
       return;
     }
     const position = clamp(minimum + nativeEvent.contentOffset.x / TICK_SPACING, minimum, maximum);
-    if (Math.abs(position - (needleValueRef.current ?? position)) > 0.5) {
+    if (Math.abs(position - needleValueRef.current) > CHANGE_THRESHOLD) {
       needleValueRef.current = Math.round(position);
       onChange(needleValueRef.current);
     }
@@ -90,7 +94,7 @@ export function Ruler({ minimum, maximum, value, onChange }: RulerProps) {
           showsHorizontalScrollIndicator={false}
           snapToInterval={TICK_SPACING}
           scrollEventThrottle={16}
-          onContentSizeChange={() => scrollToValue(needleValueRef.current ?? minimum)}
+          onContentSizeChange={() => scrollToValue(needleValueRef.current)}
           onScrollBeginDrag={Keyboard.dismiss}
           onScroll={handleScroll}
           contentContainerStyle={[styles.ticks, { paddingHorizontal: (width - TICK_SPACING) / 2 }]}

@@ -27,12 +27,20 @@ export function RulerField({ label, rule, value, error, onChangeText, onBlur }: 
   const colors = useColors();
   const { haptics } = useServices();
   const [isFocused, setIsFocused] = useState(false);
-  const parsed = parseNumberInput(value, rule);
+  // Null once the ruler has set `value`. Passing that value back would interrupt its momentum.
+  const [typedText, setTypedText] = useState<string | null>(value);
+  const typed = parseNumberInput(typedText ?? '', rule);
+
+  function handleTextChange(text: string) {
+    setTypedText(text);
+    onChangeText(text);
+  }
 
   function handleRulerChange(rulerValue: number) {
     // While the user types, a scroll event is the ruler following an earlier keystroke.
     if (!isFocused) {
       haptics.play('selection');
+      setTypedText(null);
       onChangeText(String(rulerValue));
       onBlur();
     }
@@ -55,7 +63,7 @@ export function RulerField({ label, rule, value, error, onChangeText, onBlur }: 
             maxFontSizeMultiplier={MAXIMUM_FONT_SCALES.figure}
             selectionColor={colors.brand}
             value={value}
-            onChangeText={onChangeText}
+            onChangeText={handleTextChange}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);
@@ -71,7 +79,7 @@ export function RulerField({ label, rule, value, error, onChangeText, onBlur }: 
       <Ruler
         minimum={rule.minimum}
         maximum={rule.maximum}
-        value={parsed.ok ? parsed.value : null}
+        targetValue={typed.ok ? typed.value : null}
         onChange={handleRulerChange}
       />
       <FieldError message={error} />

@@ -4,32 +4,34 @@ import type { ImageName } from '../../constants/images';
 import { RADIUS } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 
-/** `x` and `y` are offsets from the centre of the picture. */
-const FOODS: readonly { name: ImageName; size: number; x: number; y: number; degrees: number }[] = [
-  { name: 'avocado', size: 54, x: -112, y: -58, degrees: -16 },
-  { name: 'pancakes', size: 62, x: 112, y: -52, degrees: 10 },
-  { name: 'glass-of-milk', size: 50, x: -116, y: 50, degrees: -10 },
-  { name: 'poultry-leg', size: 54, x: 112, y: 56, degrees: 12 },
-  { name: 'peanuts', size: 34, x: -152, y: -4, degrees: 20 },
-  { name: 'banana', size: 36, x: 152, y: 6, degrees: -12 },
+/** Each food lies on the orbit, `angle` degrees clockwise from the top. */
+const FOODS: readonly { name: ImageName; size: number; angle: number }[] = [
+  { name: 'pancakes', size: 60, angle: 52 },
+  { name: 'banana', size: 40, angle: 94 },
+  { name: 'poultry-leg', size: 52, angle: 132 },
+  { name: 'glass-of-milk', size: 50, angle: 230 },
+  { name: 'peanuts', size: 38, angle: 268 },
+  { name: 'avocado', size: 54, angle: 308 },
 ];
+const ORBIT_RADIUS = 118;
+
+function getOrbitStyle(angle: number) {
+  const radians = (angle * Math.PI) / 180;
+  const translateX = ORBIT_RADIUS * Math.sin(radians);
+  const translateY = -ORBIT_RADIUS * Math.cos(radians);
+  return { transform: [{ translateX }, { translateY }] };
+}
 
 export function WelcomeHero() {
   const styles = useStyles();
   return (
     <View style={[styles.centered, styles.hero]}>
-      <View style={styles.outerHalo} />
-      <View style={[styles.centered, styles.innerHalo]}>
+      <View style={styles.orbit} />
+      <View style={[styles.centered, styles.halo]}>
         <Artwork name="curry-rice" size={128} />
       </View>
-      {FOODS.map(({ name, size, x, y, degrees }) => (
-        <View
-          key={name}
-          style={[
-            styles.food,
-            { transform: [{ translateX: x }, { translateY: y }, { rotate: `${degrees}deg` }] },
-          ]}
-        >
+      {FOODS.map(({ name, size, angle }) => (
+        <View key={name} style={[styles.food, getOrbitStyle(angle)]}>
           <Artwork name={name} size={size} />
         </View>
       ))}
@@ -41,22 +43,22 @@ const useStyles = createThemedStyles(colors => ({
   centered: { alignItems: 'center', justifyContent: 'center' },
   hero: {
     flexGrow: 1,
-    minHeight: 200,
+    minHeight: 224,
     overflow: 'hidden',
     borderRadius: RADIUS.summary,
     backgroundColor: colors.brandTint,
   },
-  outerHalo: {
+  orbit: {
     position: 'absolute',
-    width: 258,
-    height: 258,
+    width: 2 * ORBIT_RADIUS,
+    height: 2 * ORBIT_RADIUS,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.artworkHalo,
   },
-  innerHalo: {
-    width: 172,
-    height: 172,
+  halo: {
+    width: 164,
+    height: 164,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.artworkHalo,
   },

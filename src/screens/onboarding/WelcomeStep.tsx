@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ArtworkTile } from '../../components/Artwork';
 import { Button } from '../../components/Button';
@@ -39,7 +40,7 @@ export function WelcomeStep({ onStart }: { onStart: () => void }) {
   return (
     <Screen footer={footer}>
       <WelcomeHero />
-      <Column gap={SPACING.tiny}>
+      <Column gap={SPACING.tiny} style={styles.title}>
         <AppText role="heading" variant="figure">
           Helpings
         </AppText>
@@ -58,3 +59,7 @@ export function WelcomeStep({ onStart }: { onStart: () => void }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginTop: SPACING.small },
+});

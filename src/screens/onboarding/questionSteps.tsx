@@ -1,20 +1,17 @@
 import type { ComponentType } from 'react';
-import { ArtworkScene, ArtworkTile } from '../../components/Artwork';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { AgeField, StoreFields, WeekdaysField } from '../../components/profile/ProfileFields';
+import { ArtworkScene } from '../../components/Artwork';
+import { AgeField, StoreFields } from '../../components/profile/ProfileFields';
 import {
   ACTIVITY_OPTIONS,
   SEX_OPTIONS,
   TRAINING_DAYS_OPTIONS,
 } from '../../components/profile/profileOptions';
 import type { ProfileFormProps } from '../../components/profile/useProfileForm';
+import { WeekdaysField } from '../../components/profile/WeekdaysField';
 import { RADIUS } from '../../constants/layout';
-import { describeGoal } from '../../domain/profile/describeGoal';
-import { readGoalInput, type ProfileField } from '../../domain/profile/profileForm';
-import { getGoalError, HEIGHT_RULE, WEIGHT_RULE } from '../../domain/route/limits';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectToday } from '../../store/today/todaySlice';
+import type { ProfileField } from '../../domain/profile/profileForm';
+import { HEIGHT_RULE, WEIGHT_RULE } from '../../domain/route/limits';
+import { GoalQuestion } from './GoalQuestion';
 import { OptionGroup } from './OptionGroup';
 import { RulerField } from './RulerField';
 
@@ -38,30 +35,6 @@ function BodyQuestion({ form }: ProfileFormProps) {
     <>
       <RulerField label="Height" rule={HEIGHT_RULE} {...form.getTextFieldProps('heightCm')} />
       <RulerField label="Weight" rule={WEIGHT_RULE} {...form.getTextFieldProps('weightKg')} />
-    </>
-  );
-}
-
-function GoalQuestion({ form }: ProfileFormProps) {
-  const today = useAppSelector(selectToday);
-  const goal = readGoalInput(form.values);
-  const description = goal && !getGoalError(goal) ? describeGoal(goal, today) : null;
-  return (
-    <>
-      <RulerField
-        label="Goal weight"
-        rule={WEIGHT_RULE}
-        {...form.getTextFieldProps('goalWeightKg')}
-      />
-      {description && (
-        <ListCard>
-          <ListRow
-            leading={<ArtworkTile name="triangular-flag" size={48} />}
-            title={description.title}
-            subtitle={description.detail}
-          />
-        </ListCard>
-      )}
     </>
   );
 }
@@ -123,7 +96,7 @@ export const QUESTION_STEPS: readonly QuestionStep[] = [
   },
   {
     title: 'Where are you now?',
-    subtitle: 'Slide the rulers, or tap a number to type it.',
+    subtitle: 'Slide a ruler or tap a number to type.',
     fields: ['heightCm', 'weightKg'],
     Question: BodyQuestion,
   },

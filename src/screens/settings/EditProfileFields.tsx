@@ -1,11 +1,12 @@
 import { PickerField } from '../../components/PickerField';
-import { AgeField, StoreFields, WeekdaysField } from '../../components/profile/ProfileFields';
+import { AgeField, StoreFields } from '../../components/profile/ProfileFields';
 import {
   ACTIVITY_OPTIONS,
   SEX_OPTIONS,
   TRAINING_DAYS_OPTIONS,
 } from '../../components/profile/profileOptions';
 import type { ProfileFormProps } from '../../components/profile/useProfileForm';
+import { WeekdaysField } from '../../components/profile/WeekdaysField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column, Row } from '../../components/Stack';
@@ -22,7 +23,7 @@ interface EditProfileFieldsProps extends ProfileFormProps {
 export function EditProfileFields({ form, savedProfile, weightKg }: EditProfileFieldsProps) {
   return (
     <>
-      <SectionHeader title="Goal" />
+      <SectionHeader title="Your goal" />
       <NumberField
         label="Goal weight"
         unit="kg"

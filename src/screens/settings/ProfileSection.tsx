@@ -30,7 +30,8 @@ export function ProfileSection() {
     <>
       <SectionHeader title="Your profile" trailing={editButton} />
       <Row wrap align="stretch">
-        <StatTile image="birthday-cake" value={`${age} years`} caption={sex.label} />
+        <StatTile image={sex.image} value={sex.label} caption="Sex" />
+        <StatTile image="birthday-cake" value={`${age} years`} caption="Age" />
         <StatTile
           image="straight-ruler"
           value={`${formatNumber(profile.heightCm, 2)} cm`}

@@ -12,12 +12,14 @@ declare global {
 
 async function startPreview() {
   window.previewServices = browserServices;
-  const stateName = new URLSearchParams(location.search).get('state');
+  const url = new URL(location.href);
+  const stateName = url.searchParams.get('state');
   if (stateName) {
     const { storeSampleState } = await import('./storeSampleState');
     await storeSampleState(stateName, browserServices);
     // A reload keeps the changes instead of storing the sample again.
-    history.replaceState(null, '', location.pathname);
+    url.searchParams.delete('state');
+    history.replaceState(null, '', url);
   }
   createRoot(document.getElementById('root')!).render(<App services={browserServices} />);
 }

@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { countDaysBetween, toLocalDate } from '../../src/domain/common/dates';
 import type { Notifier, Services } from '../../src/services/types';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFileExporter, browserFilePicker } from './browserFiles';
@@ -13,12 +15,19 @@ const browserNotifier: Notifier = {
   openSettings: async () => console.debug('Notifier.openSettings'),
 };
 
+/** `?date=YYYY-MM-DD` moves the clock by whole days. */
+function getNow(): Date {
+  const date = new URLSearchParams(location.search).get('date');
+  const now = new Date();
+  return date ? addDays(now, countDaysBetween(toLocalDate(now), date)) : now;
+}
+
 export const browserServices: Services = {
   clipboard: {
     setString: text => navigator.clipboard.writeText(text),
     getString: () => navigator.clipboard.readText(),
   },
-  clock: { getNow: () => new Date() },
+  clock: { getNow },
   fileExporter: browserFileExporter,
   filePicker: browserFilePicker,
   haptics: { play: feedback => console.debug('Haptics.play', feedback) },

@@ -23,6 +23,7 @@ async function pickOwnBackup(page: Page, editText = (text: string) => text) {
 async function openUnreadData(page: Page) {
   await onboardAfterFailedRead(page);
   await openDataSection(page);
+  await page.getByText('This phone holds unopened data').scrollIntoViewIfNeeded();
 }
 
 const state = 'one-week';

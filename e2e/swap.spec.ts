@@ -4,6 +4,7 @@ import {
   getCheckbox,
   getDayColumn,
   getMealButton,
+  longPressMeal,
   openPlanSection,
 } from './steps/week';
 
@@ -25,7 +26,7 @@ test('acceptance 8: a swap 30% lower warns, then changes the slot and the shoppi
 });
 
 test('a long press lists the closest meal of the same type first', async ({ page }) => {
-  await getMealButton(page, 'Fish supper').click({ delay: 900 });
+  await longPressMeal(page, 'Fish supper');
   const candidates = page.getByRole('dialog').getByRole('button', { name: 'kcal' });
   await expect(candidates.first()).toContainText('Hearty stew');
 });
@@ -50,7 +51,7 @@ test('Undo restores the slot and the shopping list', async ({ page }) => {
 
 test('a long press on an eaten meal says why it cannot be swapped', async ({ page }) => {
   await getCheckbox(page, 'Fish supper').click();
-  await getMealButton(page, 'Fish supper').click({ delay: 900 });
+  await longPressMeal(page, 'Fish supper');
   await expect(page.getByText('Untick this meal to swap it.')).toBeVisible();
 });
 

@@ -1,14 +1,11 @@
+import type { LocalDate } from '../src/domain/common/dates';
 import type { WeekPlan } from '../src/domain/weekPlan/types';
-import { createAppStore } from '../src/store/createAppStore';
-import { completeOnboarding } from '../src/store/route/thunks';
 import { saveWeekPlan } from '../src/store/weekPlans/thunks';
-import { buildProfile } from './buildProfile';
-import { createFakeServices } from './fakeServices';
+import { createOnboardedStore } from './createOnboardedStore';
 
 /** Returns the store of an onboarded lifter who has saved `plans` in order. */
-export function createWeekPlanStore(plans: WeekPlan[], localDateTime?: string) {
-  const store = createAppStore(createFakeServices(localDateTime));
-  store.dispatch(completeOnboarding(buildProfile(), 65));
+export function createWeekPlanStore(plans: WeekPlan[], today?: LocalDate) {
+  const { store } = createOnboardedStore(today);
   plans.forEach(plan => store.dispatch(saveWeekPlan(plan)));
   return store;
 }

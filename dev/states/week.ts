@@ -1,28 +1,20 @@
 import { addDays, type LocalDate } from '../../src/domain/common/dates';
 import { DAY_INDEXES } from '../../src/domain/weekPlan/schedule';
-import type { WeekPlan } from '../../src/domain/weekPlan/types';
 import { mealsAdded } from '../../src/store/meals/mealsSlice';
 import { addShoppingItem } from '../../src/store/weekPlans/checklistThunks';
-import { saveWeekPlan } from '../../src/store/weekPlans/thunks';
 import { buildMeal } from '../../test/buildMeal';
 import { buildSampleWeekPlan } from '../../test/buildSampleWeekPlan';
 import { buildPlannedRecipe, buildWeekPlan, tickMeals } from '../../test/buildWeekPlan';
-import { createOnboardedStore } from '../../test/createOnboardedStore';
+import { createWeekPlanStore } from '../../test/createWeekPlanStore';
 import type { SampleStates } from '../sampleStates';
 
 const LUNCH_NAMES = ['Burrito', 'Ramen', 'Falafel', 'Risotto', 'Burger', 'Pizza', 'Paella'];
-
-function createStoreWithPlans(today: LocalDate, plans: WeekPlan[]) {
-  const { store } = createOnboardedStore(today);
-  plans.forEach(plan => store.dispatch(saveWeekPlan(plan)));
-  return store;
-}
 
 /** Returns a builder of the state with a sample week at each of `dayOffsets` from today. */
 function createStateBuilder(...dayOffsets: number[]): SampleStates[string] {
   return today => {
     const plans = dayOffsets.map(dayOffset => buildSampleWeekPlan(addDays(today, dayOffset)));
-    return createStoreWithPlans(today, plans).getState();
+    return createWeekPlanStore(plans, today).getState();
   };
 }
 
@@ -36,7 +28,7 @@ function buildRoundFiguresState(today: LocalDate) {
       servings: 1,
     })),
   );
-  const store = createStoreWithPlans(today, [buildWeekPlan({ weekStart: today, days })]);
+  const store = createWeekPlanStore([buildWeekPlan({ weekStart: today, days })], today);
   const meals = [
     breakfast,
     buildPlannedRecipe('Light pasta', 'dinner', 560),
@@ -60,7 +52,7 @@ function buildMidweekState(today: LocalDate) {
     shopping: plan.shopping.map((item, index) => ({ ...item, checked: index % 3 === 0 })),
     prep: plan.prep.map((step, index) => ({ ...step, done: index === 0 })),
   };
-  const store = createStoreWithPlans(today, [tickedPlan]);
+  const store = createWeekPlanStore([tickedPlan], today);
   const limes = { name: 'Limes', qty: 4, unit: '', aisle: 'Produce', price: null };
   store.dispatch(addShoppingItem(plan.id, limes));
   return store.getState();
@@ -76,7 +68,7 @@ function buildFinishedState(today: LocalDate) {
     shopping: plan.shopping.map(item => ({ ...item, checked: true })),
     prep: plan.prep.map(step => ({ ...step, done: true })),
   };
-  return createStoreWithPlans(today, [finishedPlan]).getState();
+  return createWeekPlanStore([finishedPlan], today).getState();
 }
 
 function buildLongContentState(today: LocalDate) {
@@ -90,7 +82,7 @@ function buildLongContentState(today: LocalDate) {
     price: 1_250_000,
     checked: item.aisle === 'Produce',
   }));
-  return createStoreWithPlans(today, [{ ...plan, shopping }]).getState();
+  return createWeekPlanStore([{ ...plan, shopping }], today).getState();
 }
 
 export const sampleStates: SampleStates = {
@@ -99,9 +91,10 @@ export const sampleStates: SampleStates = {
   'week-round-figures': buildRoundFiguresState,
   'week-long-content': buildLongContentState,
   'week-no-lists': today =>
-    createStoreWithPlans(today, [
-      buildWeekPlan({ weekStart: today, shopping: [], prep: [] }),
-    ]).getState(),
+    createWeekPlanStore(
+      [buildWeekPlan({ weekStart: today, shopping: [], prep: [] })],
+      today,
+    ).getState(),
   'week-ending': createStateBuilder(-5),
   'week-ended': createStateBuilder(-7),
   'week-upcoming': createStateBuilder(-14, 2),

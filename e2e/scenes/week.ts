@@ -4,6 +4,7 @@ import type { Scene } from '../scene';
 import {
   chooseSwapCandidate,
   getMealButton,
+  longPressMeal,
   openPlanSection,
   resumeAppAt,
   selectDay,
@@ -15,7 +16,7 @@ const openWeek: Step = page => openTab(page, 'Plan');
 const openShopping: Step = page => openPlanSection(page, 'Shopping');
 const openPrep: Step = page => openPlanSection(page, 'Prep');
 const openDinner: Step = page => getMealButton(page, 'Salmon teriyaki').click();
-const openSwap: Step = page => pressButton(page, /^Swap Salmon teriyaki/);
+const openSwap: Step = page => longPressMeal(page, 'Salmon teriyaki');
 const createButtonStep =
   (name: string | RegExp): Step =>
   page =>

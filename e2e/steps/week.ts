@@ -35,6 +35,10 @@ export function getMealButton(page: Page, name: string) {
   return page.getByRole('button').filter({ hasText: name }).first();
 }
 
+export async function longPressMeal(page: Page, name: string) {
+  await getMealButton(page, name).click({ delay: 900 });
+}
+
 export async function chooseSwapCandidate(page: Page, name: string) {
   await page.getByLabel('Search for a swap').fill(name);
   await page.getByRole('dialog').getByRole('button', { name }).first().click();

@@ -22,6 +22,8 @@ interface PlannedMealRowProps {
   meal: PlannedMeal;
   recipe: PlannedRecipe;
   access: DayAccess;
+  /** Without it, the recipe screen's Swap button is the visible alternative to a long press. */
+  hasSwapButton: boolean;
   onSwap: (plannedMealId: string) => void;
 }
 
@@ -38,7 +40,7 @@ function LockedMark({ isMealEaten }: { isMealEaten: boolean }) {
 }
 
 export const PlannedMealRow = memo(function PlannedMealRowView(props: PlannedMealRowProps) {
-  const { weekPlanId, meal, recipe, access, onSwap } = props;
+  const { weekPlanId, meal, recipe, access, hasSwapButton, onSwap } = props;
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { haptics } = useServices();
@@ -79,9 +81,8 @@ export const PlannedMealRow = memo(function PlannedMealRowView(props: PlannedMea
           </AppText>
         </Column>
       </Touchable>
-      {access === 'locked' ? (
-        <LockedMark isMealEaten={isEaten(meal)} />
-      ) : (
+      {access === 'locked' && <LockedMark isMealEaten={isEaten(meal)} />}
+      {hasSwapButton && (
         // The width stays reserved for an eaten meal, so that a tick does not rewrap the name.
         <View style={styles.swapArea}>
           {!isEaten(meal) && (

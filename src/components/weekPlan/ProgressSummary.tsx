@@ -29,7 +29,7 @@ export function ProgressSummary(props: ProgressSummaryProps) {
   return (
     <SummaryCard onLayout={handleLayout}>
       <Column gap={SPACING.small}>
-        <Row accessible wrap align="baseline" style={styles.figures}>
+        <Row accessible wrap align="baseline" gap={SPACING.tiny}>
           <AppText variant="figure" color="summaryText" style={isStacked && styles.stackedFigure}>
             {figure}
           </AppText>
@@ -48,7 +48,6 @@ export function ProgressSummary(props: ProgressSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  figures: { rowGap: 0, columnGap: SPACING.tiny },
   stackedFigure: { width: '100%' },
   suffix: { flexGrow: 1 },
 });

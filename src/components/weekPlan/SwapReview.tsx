@@ -19,7 +19,7 @@ import { PortionRow } from './PortionRow';
 import { ServingsStepper } from './ServingsStepper';
 
 /** A swap that the user has not confirmed yet. */
-export interface SwapDraft {
+interface SwapDraft {
   weekPlanId: string;
   currentMeal: ResolvedMeal;
   nextMeal: Meal;

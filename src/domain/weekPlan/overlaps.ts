@@ -11,7 +11,7 @@ import { addManualItem } from './shopping';
 import type { WeekPlan } from './types';
 
 /** Returns the effective days of `plan` that fall in the 7 days from `weekStart`. */
-export function listOverlappedDays(plan: WeekPlan, weekStart: LocalDate): PlanDay[] {
+function listOverlappedDays(plan: WeekPlan, weekStart: LocalDate): PlanDay[] {
   const weekEnd = getWeekEnd(weekStart);
   return listEffectiveDays(plan).filter(({ date }) => date >= weekStart && date <= weekEnd);
 }

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
 import type { WeekPlan } from './types';
 
-export type WeekPlanStatus = 'draft' | 'active' | 'archived';
+type WeekPlanStatus = 'draft' | 'active' | 'archived';
 
 /** `upcoming` days can be edited but not ticked, `open` days both, and `locked` days neither. */
 export type DayAccess = 'upcoming' | 'open' | 'locked';

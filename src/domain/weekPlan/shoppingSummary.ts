@@ -4,12 +4,12 @@ import { formatMoney, sumPrices } from '../common/money';
 import { capitalizeText, normalizeText } from '../common/text';
 import type { ShoppingItem, WeekPlan } from './types';
 
-export interface AisleGroup {
+interface AisleGroup {
   aisle: string;
   items: ShoppingItem[];
 }
 
-export interface ShoppingTotals {
+interface ShoppingTotals {
   totalPrice: number;
   checkedPrice: number;
   checkedCount: number;

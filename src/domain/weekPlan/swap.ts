@@ -27,7 +27,7 @@ export interface SlotContent extends Portion {
   shoppingAmounts: Ingredient[];
 }
 
-export interface SwapComparison {
+interface SwapComparison {
   kcalDifference: number;
   isOutsideTolerance: boolean;
 }

@@ -3,7 +3,7 @@ import { formatWeekRange } from '../common/formatDate';
 import { getDayAccess, getWeekEnd, getWeekPlanStatus, listEffectiveDays } from './schedule';
 import type { WeekPlan } from './types';
 
-export interface WeekOption {
+interface WeekOption {
   /** Absent for this week when neither today nor a later day is planned. */
   plan?: WeekPlan;
   label: string;

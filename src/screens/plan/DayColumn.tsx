@@ -54,13 +54,14 @@ function PlannedDay({ plan, dayIndex, date }: DayProps & { plan: WeekPlan; dayIn
             icon={isKcalOff ? 'warning' : undefined}
           />
         </Row>
-        <AppText variant="caption" color="secondaryText">
-          Target {formatKcal(targets.kcal)} ({formatSignedNumber(totals.kcal - targets.kcal)}) ·{' '}
-          {`${formatNumber(totals.proteinG)} / ${formatNumber(targets.proteinG)} g protein`.replaceAll(
-            ' ',
-            '\u00A0',
-          )}
-        </AppText>
+        <Row wrap justify="space-between" gap={2}>
+          <AppText variant="caption" color="secondaryText">
+            Target {formatKcal(targets.kcal)} ({formatSignedNumber(totals.kcal - targets.kcal)})
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatNumber(totals.proteinG)} / {formatNumber(targets.proteinG)} g protein
+          </AppText>
+        </Row>
       </Column>
       <DayMealList plan={plan} dayIndex={dayIndex} access={access} />
       {access !== 'open' && (

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Screen, useScreenContentStyle } from '../../components/Screen';
@@ -31,6 +31,7 @@ export function PlanScreen({ route }: BottomTabScreenProps<TabParamList, 'Plan'>
       icon="sparkles"
       label="Build next week"
       onPress={() => navigation.navigate('Wizard')}
+      style={plan && styles.headerButton}
     />
   );
   const header = plan ? (
@@ -75,3 +76,7 @@ export function PlanScreen({ route }: BottomTabScreenProps<TabParamList, 'Plan'>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: { maxWidth: '62%' },
+});

@@ -52,7 +52,7 @@ export function ShoppingItemForm({
       </Row>
       <NumberField
         label="Price"
-        placeholder="Optional, for the whole amount"
+        placeholder="Optional total"
         unit={plan.currency}
         {...getFieldProps('price')}
       />

@@ -34,7 +34,7 @@ function ShoppingSummary({ plan: { shopping, currency, storeName } }: { plan: We
       progress={{ label: 'Shopping items', value: checkedCount, maximum: shopping.length }}
     >
       <AppText variant="caption" color="summarySecondaryText">
-        Prices are your assistant’s estimates{storeName && ` for ${storeName}`}.
+        Your assistant’s price estimates{storeName && ` for ${storeName}`}.
         {unpricedCount > 0 && `\n${formatCount(unpricedCount, 'item has', 'items have')} no price.`}
       </AppText>
     </ProgressSummary>

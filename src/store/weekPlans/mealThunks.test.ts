@@ -11,14 +11,14 @@ const toastPortion = { recipe: buildPlannedRecipe('Toast', 'breakfast', 400), se
 
 describe('toggleMealEaten', () => {
   test.each([
-    ['2027-01-10T23:59', false],
-    ['2027-01-11T00:00', true],
-    ['2027-01-13T23:59', true],
-    ['2027-01-14T00:00', false],
-  ])('at %s, ticking a meal of 11 January gives eaten %p', (now, isEaten) => {
-    const store = createWeekPlanStore([plan], now);
+    ['2027-01-10', false],
+    ['2027-01-11', true],
+    ['2027-01-13', true],
+    ['2027-01-14', false],
+  ])('on %s, ticking a meal of 11 January gives eaten %p', (today, isEaten) => {
+    const store = createWeekPlanStore([plan], today);
     store.dispatch(toggleMealEaten(breakfastKey));
-    const expected = isEaten ? new Date(now).toISOString() : null;
+    const expected = isEaten ? new Date(`${today}T09:00`).toISOString() : null;
     expect(selectPlannedMeal(store.getState(), breakfastKey).eatenAt).toBe(expected);
   });
 
@@ -53,10 +53,10 @@ describe('toggleMealEaten', () => {
 });
 
 test.each([
-  ['2027-01-10T09:00', 1.5],
-  ['2027-01-14T09:00', 1],
-])('at %s, changeMealServings to 1.5 on 11 January gives %d', (now, expected) => {
-  const store = createWeekPlanStore([plan], now);
+  ['2027-01-10', 1.5],
+  ['2027-01-14', 1],
+])('on %s, changeMealServings to 1.5 on 11 January gives %d', (today, expected) => {
+  const store = createWeekPlanStore([plan], today);
   store.dispatch(changeMealServings(breakfastKey, 1.5));
   expect(selectPlannedMeal(store.getState(), breakfastKey).servings).toBe(expected);
 });

@@ -20,7 +20,7 @@ const editedMeal = buildMeal({ id: 'overnight-oats', name: 'Better oats' });
 
 describe('saveWeekPlan', () => {
   test('leaves adherence as it was when a ticked week is replaced', () => {
-    const store = createWeekPlanStore([tickMeals(buildWeekPlan(), [[0, 0]])], '2027-01-12T09:00');
+    const store = createWeekPlanStore([tickMeals(buildWeekPlan(), [[0, 0]])], '2027-01-12');
     store.dispatch(saveWeekPlan(buildWeekPlan({ id: 'new' })));
     expect(selectAdherence(store.getState())).toBe(1 / 4);
   });
@@ -46,18 +46,18 @@ test('selectConflictingWeekPlans includes plans in the history', () => {
 });
 
 test.each([
-  ['2027-01-10T09:00', true],
-  ['2027-01-17T09:00', true],
-  ['2027-01-18T09:00', false],
-])('at %s selectIsMealPlanned returns %p for the week of 11 January', (now, expected) => {
-  const state = createWeekPlanStore([buildWeekPlan()], now).getState();
+  ['2027-01-10', true],
+  ['2027-01-17', true],
+  ['2027-01-18', false],
+])('on %s selectIsMealPlanned returns %p for the week of 11 January', (today, expected) => {
+  const state = createWeekPlanStore([buildWeekPlan()], today).getState();
   expect(selectIsMealPlanned(state, 'overnight-oats')).toBe(expected);
 });
 
 describe('updatePlannedRecipes', () => {
   test('changes neither a past day nor a ticked meal', () => {
     const plan = tickMeals(buildWeekPlan(), [[1, 0]]);
-    const store = createWeekPlanStore([plan], '2027-01-12T09:00');
+    const store = createWeekPlanStore([plan], '2027-01-12');
     store.dispatch(updatePlannedRecipes('overnight-oats', editedMeal));
     const updatedPlan = selectWeekPlan(store.getState(), plan.id);
     expect([0, 1, 2].map(dayIndex => listMealNames(updatedPlan, dayIndex)[0])).toEqual([

@@ -50,7 +50,7 @@ test.describe('a target change', () => {
   });
 
   test('is in the full history, back to the starting targets', async ({ page }) => {
-    await openApp(page, { state: 'weigh-ins-30' });
+    await openApp(page, { state: 'weigh-ins-gaps' });
     await openTab(page, 'Progress');
     await pressButton(page, 'All target changes');
     await expect(getVisibleText(page, 'Your starting targets')).toBeVisible();

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../../src/domain/common/dates';
+import { addDays, getWeekday, MONDAY, type LocalDate } from '../../src/domain/common/dates';
 import { roundToDecimals } from '../../src/domain/common/numbers';
 import { isCutDue } from '../../src/domain/route/phases';
 import { MINIMUM_CUT_WEEK_COUNT } from '../../src/domain/route/planRoute';
@@ -36,10 +36,9 @@ function followRoute(
   let weightKg = scenario.getPhase().startWeightKg;
   for (const dayIndex of listDays(1, elapsedDays)) {
     weightKg += calculatePlannedWeeklyKg(scenario.getPhase(), weightKg) / 7;
-    if (dayIndex % 7 === 1) {
-      // One launch a week, with backdated weigh-ins, keeps ten years quick to build.
-      scenario.openApp(Math.min(dayIndex + 6, elapsedDays));
-    }
+    // Launching only on Mondays, with backdated weigh-ins, keeps ten years quick to build.
+    const daysUntilMonday = (MONDAY - getWeekday(scenario.getDate(dayIndex)) + 7) % 7;
+    scenario.openApp(Math.min(dayIndex + daysUntilMonday, elapsedDays));
     if (isWeighInDay(dayIndex)) {
       scenario.saveWeight(dayIndex, roundToDecimals(weightKg + drawNoise(), 1));
     }

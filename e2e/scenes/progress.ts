@@ -29,6 +29,15 @@ function showSection(name: string): Arrange {
   };
 }
 
+function pressAfter(arrange: Arrange, ...buttonNames: string[]): Arrange {
+  return async page => {
+    await arrange(page);
+    for (const name of buttonNames) {
+      await pressButton(page, name);
+    }
+  };
+}
+
 function submitWeight(weightText: string): Arrange {
   return async page => {
     await openWeighInSheet(page);
@@ -67,10 +76,7 @@ export const scenes: Scene[] = [
   {
     name: 'progress-route-skip',
     state: 'opening-cut',
-    async arrange(page) {
-      await openProgress(page);
-      await pressButton(page, 'Skip this cut');
-    },
+    arrange: pressAfter(openProgress, 'Skip this cut'),
   },
   { name: 'progress-card-targets', state: 'targets-raised' },
   { name: 'progress-card-adherence', state: 'targets-raised-low-adherence' },
@@ -81,10 +87,7 @@ export const scenes: Scene[] = [
   {
     name: 'progress-list-target-history',
     state: 'weigh-ins-3650',
-    async arrange(page) {
-      await openProgress(page);
-      await pressButton(page, 'All target changes');
-    },
+    arrange: pressAfter(openProgress, 'All target changes'),
   },
   { name: 'progress-list-weigh-ins', state: 'weigh-ins-gaps', arrange: openWeighInHistory },
   { name: 'progress-sheet-add', state: 'weigh-ins-lapsed', arrange: openWeighInSheet },
@@ -94,20 +97,13 @@ export const scenes: Scene[] = [
   {
     name: 'progress-sheet-discard',
     state: 'onboarded',
-    async arrange(page) {
-      await openWeighInSheet(page);
-      await pressButton(page, '0.1 kg more');
-      await pressButton(page, 'Close');
-    },
+    arrange: pressAfter(openWeighInSheet, '0.1 kg more', 'Close'),
   },
   { name: 'progress-sheet-edit', state: 'weigh-ins-30', arrange: editLatestWeighIn },
   { name: 'progress-sheet-edit-only', state: 'onboarded', arrange: editLatestWeighIn },
   {
     name: 'progress-sheet-delete',
     state: 'weigh-ins-30',
-    async arrange(page) {
-      await editLatestWeighIn(page);
-      await pressButton(page, 'Delete');
-    },
+    arrange: pressAfter(editLatestWeighIn, 'Delete'),
   },
 ];

@@ -3,7 +3,7 @@ import { roundToStep } from '../common/numbers';
 import type { Activity, Sex } from '../profile/types';
 import type { PhaseType } from '../route/types';
 
-export interface TargetsInput {
+interface TargetsInput {
   sex: Sex;
   age: number;
   heightCm: number;

@@ -16,11 +16,11 @@ function buildAdjustment(phaseType, trendPct, kcal) {
 
 describe('describeTargetsChange', () => {
   it.each([
-    ['bulk', 0, 150, 'Your weight was flat for 2 weeks: +150 kcal'],
-    ['bulk', -0.3, 150, 'Your weight went down for 2 weeks: +150 kcal'],
-    ['bulk', 0.8, -100, 'You gained weight faster than planned for 2 weeks: −100 kcal'],
-    ['cut', 0.3, -150, 'Your weight went up for 2 weeks: −150 kcal'],
-    ['cut', -1.2, 100, 'You lost weight faster than planned for 2 weeks: +100 kcal'],
+    ['bulk', 0, 150, 'Your weight was flat for 2 weeks: +150\u00A0kcal'],
+    ['bulk', -0.3, 150, 'Your weight went down for 2 weeks: +150\u00A0kcal'],
+    ['bulk', 0.8, -100, 'You gained weight faster than planned for 2 weeks: −100\u00A0kcal'],
+    ['cut', 0.3, -150, 'Your weight went up for 2 weeks: −150\u00A0kcal'],
+    ['cut', -1.2, 100, 'You lost weight faster than planned for 2 weeks: +100\u00A0kcal'],
   ])('explains a %s at %d%% a week', (phaseType, trendPct, kcal, expectedLine) => {
     expect(describeChange(kcal, [buildAdjustment(phaseType, trendPct, kcal)])).toEqual([
       expectedLine,
@@ -29,7 +29,9 @@ describe('describeTargetsChange', () => {
 
   it('splits the kcal between an adjustment and the formula', () => {
     const reasons = [buildAdjustment('bulk', 0, 150), { kind: 'weight', weightKg: 64.6 }];
-    expect(describeChange(140, reasons)[1]).toBe('Your 7-day average moved to 64.6 kg: −10 kcal');
+    expect(describeChange(140, reasons)[1]).toBe(
+      'Your 7-day average moved to 64.6 kg: −10\u00A0kcal',
+    );
   });
 
   it('omits the kcal when only a macro changed', () => {
@@ -60,8 +62,8 @@ describe('summarizeTargetsChange', () => {
       previousKcal: 2870,
       kcal: 3030,
       reasonLines: [
-        'Your weight was flat for 2 weeks: +150 kcal',
-        'You changed your profile: +10 kcal',
+        'Your weight was flat for 2 weeks: +150\u00A0kcal',
+        'You changed your profile: +10\u00A0kcal',
       ],
     });
   });

@@ -50,7 +50,7 @@ function describeReason(reason: TargetsReason): string {
 
 function formatLine(reasons: TargetsReason[], kcal: number): string {
   const cause = capitalizeText(formatList(reasons.map(describeReason)));
-  return kcal === 0 ? cause : `${cause}: ${formatSignedNumber(kcal)} kcal`;
+  return kcal === 0 ? cause : `${cause}: ${formatSignedNumber(kcal)}\u00A0kcal`;
 }
 
 /** Returns one line for an adjustment and one for the other reasons, each with its share of kcal. */

@@ -14,7 +14,7 @@ const FAST_PACE_PCT: Record<AdjustableType, number> = { bulk: 0.6, cut: 1 };
 const RATE_WINDOW_DAYS = 28;
 const RATE_STANDARD_ERROR_COUNT = 2;
 
-export interface WeeklyRate {
+interface WeeklyRate {
   weeklyKg: number;
   /** Null in a maintain phase, and while scale noise could explain a rate that is off pace. */
   pace: Pace | null;

@@ -89,7 +89,7 @@ export function WeighInFields({
         hint={
           replaced
             ? `Replaces the ${formatWeight(replaced.weightKg)} saved for this day.`
-            : 'Mornings, before breakfast, give the steadiest numbers.'
+            : 'Weigh before breakfast for a steady trend.'
         }
         onChange={date => onChange({ ...draft, date })}
       />

@@ -7,10 +7,8 @@ import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column, Row } from '../../components/Stack';
 import { SPACING } from '../../constants/layout';
-import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/common/dates';
-import { formatNearDate } from '../../domain/common/formatNearDate';
+import { getWeekWindow } from '../../domain/weight/averages';
 import { formatWeightValue } from '../../domain/weight/formatWeight';
-import { findLatestWeighIn } from '../../domain/weight/weighIns';
 import { buildWeightSeries, type ChartRange } from '../../domain/weight/weightSeries';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCurrentWeightKg } from '../../store/route/selectors';
@@ -34,14 +32,13 @@ export function WeightCard() {
   const [range, setRange] = useState<ChartRange>('month');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const series = useMemo(() => buildWeightSeries(weighIns, today, range), [weighIns, today, range]);
-  const latestDate = findLatestWeighIn(weighIns, today)?.date ?? today;
-  const isAverageStale = countDaysBetween(latestDate, today) >= DAYS_PER_WEEK;
+  const isAverageStale = getWeekWindow(weighIns, today).length === 0;
   return (
     <Card>
       <Row wrap justify="space-between">
         <Column accessible>
           <AppText variant="small" color="secondaryText">
-            {isAverageStale ? `Average on ${formatNearDate(latestDate, today)}` : '7-day average'}
+            {isAverageStale ? 'Last 7-day average' : '7-day average'}
           </AppText>
           <AppText variant="figure">
             {formatWeightValue(averageKg)}

@@ -110,6 +110,12 @@ test.describe('the route', () => {
     await expect(heading).toBeHidden();
   });
 
+  test('offers a new goal once the goal is reached', async ({ page }) => {
+    await openApp(page, { state: 'goal-reached' });
+    await pressButton(page, 'Set a new goal');
+    await expect(page.getByRole('textbox', { name: /^Goal/ })).toHaveValue('68');
+  });
+
   test('expands a long route up to its maintain phase', async ({ page }) => {
     await openApp(page, { state: 'longest-route' });
     await openTab(page, 'Progress');

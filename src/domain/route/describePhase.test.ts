@@ -1,4 +1,4 @@
-import { describeGoal, describePhaseDates, describePhaseWeights } from './describePhase';
+import { describeGoalEstimate, describePhaseDates, describePhaseWeights } from './describePhase';
 import { planRoute } from './planRoute';
 
 const TODAY = '2027-01-11';
@@ -25,12 +25,14 @@ describe('describePhaseWeights', () => {
   });
 });
 
-describe('describeGoal', () => {
+describe('describeGoalEstimate', () => {
   it('names the estimated month', () => {
-    expect(describeGoal(phases)).toBe('Goal 75 kg · around May 2028');
+    expect(describeGoalEstimate(phases)).toBe('Goal 75 kg · around May 2028');
   });
 
   it('names no date once the goal is reached', () => {
-    expect(describeGoal([{ ...phases.at(-1), status: 'active' }])).toBe('Maintaining 75 kg');
+    expect(describeGoalEstimate([{ ...phases.at(-1), status: 'active' }])).toBe(
+      'Maintaining 75 kg',
+    );
   });
 });

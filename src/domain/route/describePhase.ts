@@ -25,7 +25,7 @@ export function describePhaseDates({ startDate, estEndDate }: Phase, today: Loca
 }
 
 /** Returns `Goal 75 kg · around May 2028`, or `Maintaining 75 kg` once the goal is reached. */
-export function describeGoal(phases: readonly Phase[]): string {
+export function describeGoalEstimate(phases: readonly Phase[]): string {
   const { status, startDate, targetWeightKg } = phases.at(-1)!;
   const goal = `${formatNumber(targetWeightKg, 1)} kg`;
   return status === 'active'

@@ -3,7 +3,7 @@ import { IconButton } from '../../components/IconButton';
 import { RouteDecisionCard } from '../../components/progress/RouteCards';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { describeGoal } from '../../domain/route/describePhase';
+import { describeGoalEstimate } from '../../domain/route/describePhase';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectPhases } from '../../store/route/selectors';
 import { ProgressFigures } from './ProgressFigures';
@@ -24,7 +24,11 @@ export function ProgressScreen() {
   return (
     <Screen
       header={
-        <TabHeader overline={describeGoal(phases)} title="Progress" trailing={settingsButton} />
+        <TabHeader
+          overline={describeGoalEstimate(phases)}
+          title="Progress"
+          trailing={settingsButton}
+        />
       }
     >
       <RouteDecisionCard />

@@ -60,6 +60,12 @@ test('Continue needs 8 meals', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
+test('Pick for me shows the meals that it picked', async ({ page }) => {
+  await openApp(page, { state: 'wizard-pick' });
+  await pressButton(page, 'Pick for me');
+  await expect(page.getByRole('checkbox', { name: 'Picked', exact: true })).toBeChecked();
+});
+
 test('a 21st meal is refused', async ({ page }) => {
   await openApp(page, { state: 'wizard-full-selection' });
   await page.getByRole('checkbox', { name: 'Chicken burrito bowl' }).click();

@@ -7,6 +7,7 @@ import * as artwork from '../../domain/meals/artwork';
 import { createAppStore } from '../../store/createAppStore';
 import { selectAllMeals } from '../../store/meals/selectors';
 import { MealBrowser } from './MealBrowser';
+import { DEFAULT_BROWSER_FILTERS } from './useMealResults';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -20,6 +21,8 @@ function MealPicker() {
   return (
     <MealBrowser
       selectedIds={selectedIds}
+      filters={DEFAULT_BROWSER_FILTERS}
+      onFiltersChange={() => {}}
       onPressMeal={meal => setSelectedIds([...selectedIds, meal.id])}
     />
   );

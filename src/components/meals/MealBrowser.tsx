@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Meal } from '../../domain/meals/types';
@@ -8,7 +8,7 @@ import { Column } from '../Stack';
 import { MealCard } from './MealCard';
 import { MealSearchControls } from './MealSearchControls';
 import { NoMealResults } from './NoMealResults';
-import { DEFAULT_BROWSER_FILTERS, useMealResults } from './useMealResults';
+import { DEFAULT_BROWSER_FILTERS, useMealResults, type BrowserFilters } from './useMealResults';
 
 const HALF_GAP = SPACING.betweenCards / 2;
 
@@ -17,13 +17,15 @@ interface MealBrowserProps {
   header?: ReactNode;
   /** Shows each card as a checkbox and adds the “Picked” chip. */
   selectedIds?: readonly string[];
+  filters: BrowserFilters;
+  onFiltersChange: (filters: BrowserFilters) => void;
   onPressMeal: (meal: Meal) => void;
   ref?: Ref<FlatList<Meal>>;
 }
 
 /** The searchable meal grid. It fills its parent and scrolls by itself. */
-export function MealBrowser({ header, selectedIds, onPressMeal, ref }: MealBrowserProps) {
-  const [filters, setFilters] = useState(DEFAULT_BROWSER_FILTERS);
+export function MealBrowser(props: MealBrowserProps) {
+  const { header, selectedIds, filters, onFiltersChange, onPressMeal, ref } = props;
   const meals = useMealResults(filters, selectedIds);
   const contentStyle = useScreenContentStyle();
   const hasColumns = !useIsTextLarge();
@@ -69,12 +71,12 @@ export function MealBrowser({ header, selectedIds, onPressMeal, ref }: MealBrows
             filters={filters}
             resultCount={meals.length}
             hasPickedChip={selectedIds !== undefined}
-            onChange={changes => setFilters(current => ({ ...current, ...changes }))}
+            onChange={changes => onFiltersChange({ ...filters, ...changes })}
           />
         </Column>
       }
       ListEmptyComponent={
-        <NoMealResults filters={filters} onClear={() => setFilters(DEFAULT_BROWSER_FILTERS)} />
+        <NoMealResults filters={filters} onClear={() => onFiltersChange(DEFAULT_BROWSER_FILTERS)} />
       }
     />
   );

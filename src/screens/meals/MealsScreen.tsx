@@ -1,8 +1,9 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { MealBrowser } from '../../components/meals/MealBrowser';
+import { DEFAULT_BROWSER_FILTERS } from '../../components/meals/useMealResults';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { formatCount } from '../../domain/common/formatNumber';
@@ -13,6 +14,7 @@ import { selectAllMeals } from '../../store/meals/selectors';
 export function MealsScreen() {
   const navigation = useNavigation();
   const mealCount = useAppSelector(state => selectAllMeals(state).length);
+  const [filters, setFilters] = useState(DEFAULT_BROWSER_FILTERS);
   const listRef = useRef<FlatList<Meal>>(null);
   useScrollToTop(listRef);
 
@@ -35,6 +37,8 @@ export function MealsScreen() {
       <MealBrowser
         ref={listRef}
         header={header}
+        filters={filters}
+        onFiltersChange={setFilters}
         onPressMeal={meal => navigation.navigate('MealDetail', { mealId: meal.id })}
       />
     </Screen>

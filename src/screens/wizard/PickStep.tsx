@@ -1,7 +1,8 @@
-import { useCallback } from 'react';
+import { useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { MealBrowser } from '../../components/meals/MealBrowser';
+import { DEFAULT_BROWSER_FILTERS } from '../../components/meals/useMealResults';
 import { Column, Row } from '../../components/Stack';
 import { StepTitle } from '../../components/StepFrame';
 import { useShowToast } from '../../components/Toast';
@@ -17,7 +18,8 @@ import { selectionChanged, stepChanged, weekStartChanged } from '../../store/wiz
 import { WeekStartButton } from './WeekStartButton';
 import { WizardFrame } from './WizardFrame';
 
-function PickHeader() {
+/** `onReplaced` receives true after “Pick for me” and false after “Clear picks”. */
+function PickHeader({ onReplaced }: { onReplaced: (hasPicks: boolean) => void }) {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const weekStart = useAppSelector(selectWizardWeekStart);
@@ -32,11 +34,13 @@ function PickHeader() {
 
   function pickBalancedMeals() {
     dispatch(replaceSelectionWithBalancedMeals());
+    onReplaced(true);
     offerUndo('Picked two meals of each kind');
   }
 
   function clearSelection() {
     dispatch(selectionChanged([]));
+    onReplaced(false);
     offerUndo('Cleared your picks');
   }
 
@@ -72,25 +76,20 @@ function PickHeader() {
   );
 }
 
-const PICK_HEADER = <PickHeader />;
-
 export function PickStep() {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { haptics } = useServices();
   const selectedMealIds = useAppSelector(selectSelectedMealIds);
-  const missingCount = MINIMUM_SELECTION_SIZE - selectedMealIds.length;
+  const [filters, setFilters] = useState(DEFAULT_BROWSER_FILTERS);
 
-  const toggleMeal = useCallback(
-    (meal: Meal) => {
-      const isToggled = dispatch(toggleSelectedMeal(meal.id));
-      haptics.play(isToggled ? 'selection' : 'warning');
-      if (!isToggled) {
-        showToast({ message: `${MAXIMUM_SELECTION_SIZE} is the most. Untick a meal first.` });
-      }
-    },
-    [dispatch, haptics, showToast],
-  );
+  function toggleMeal(meal: Meal) {
+    const isToggled = dispatch(toggleSelectedMeal(meal.id));
+    haptics.play(isToggled ? 'selection' : 'warning');
+    if (!isToggled) {
+      showToast({ message: `${MAXIMUM_SELECTION_SIZE} is the most. Untick a meal first.` });
+    }
+  }
 
   const footer = (
     <>
@@ -103,7 +102,7 @@ export function PickStep() {
       <Column fill>
         <Button
           label="Continue"
-          disabled={missingCount > 0}
+          disabled={selectedMealIds.length < MINIMUM_SELECTION_SIZE}
           onPress={() => dispatch(stepChanged('prompt'))}
         />
       </Column>
@@ -112,7 +111,17 @@ export function PickStep() {
 
   return (
     <WizardFrame step="pick" footer={footer} isScrollable={false}>
-      <MealBrowser header={PICK_HEADER} selectedIds={selectedMealIds} onPressMeal={toggleMeal} />
+      <MealBrowser
+        header={
+          <PickHeader
+            onReplaced={isPickedOnly => setFilters({ ...DEFAULT_BROWSER_FILTERS, isPickedOnly })}
+          />
+        }
+        filters={filters}
+        onFiltersChange={setFilters}
+        selectedIds={selectedMealIds}
+        onPressMeal={toggleMeal}
+      />
     </WizardFrame>
   );
 }

@@ -15,6 +15,14 @@ export interface FieldProps {
   containerStyle?: StyleProp<ViewStyle>;
 }
 
+export function FieldError({ message }: { message?: string }) {
+  return message ? (
+    <AppText role="alert" aria-live="polite" variant="small" color="errorText">
+      {message}
+    </AppText>
+  ) : null;
+}
+
 /** The label, box and message that every form control shares. */
 export function Field(props: FieldProps & { isFocused?: boolean; children: ReactNode }) {
   const { label, isLabelHidden, hint, error, containerStyle, isFocused, children } = props;
@@ -29,11 +37,7 @@ export function Field(props: FieldProps & { isFocused?: boolean; children: React
       <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
         {children}
       </View>
-      {!!error && (
-        <AppText role="alert" aria-live="polite" variant="small" color="errorText">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       {!error && !!hint && (
         <AppText variant="small" color="secondaryText">
           {hint}

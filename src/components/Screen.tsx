@@ -6,6 +6,8 @@ import { BUTTON_HEIGHT, SPACING } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
 
 const FOOTER_HEIGHT = BUTTON_HEIGHT + 2 * SPACING.betweenCards;
+/** Keeps a field's error or suggestions above the keyboard too. */
+const CARET_CLEARANCE = 80;
 
 /** The padding and gap of a screen's content, for a screen whose child is its own list. */
 export function useScreenContentStyle() {
@@ -44,7 +46,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       {!!header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? FOOTER_HEIGHT : 0) + 2 * SPACING.large}
+          bottomOffset={(footer ? FOOTER_HEIGHT : 0) + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           contentContainerStyle={contentStyle}

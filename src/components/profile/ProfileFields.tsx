@@ -1,16 +1,7 @@
-import { AppText } from '../AppText';
 import { PickerField } from '../PickerField';
 import { NumberField, TextField } from '../TextField';
 import { CURRENCY_OPTIONS } from './profileOptions';
 import type { ProfileFormProps } from './useProfileForm';
-
-export function FieldError({ message }: { message?: string }) {
-  return message ? (
-    <AppText role="alert" aria-live="polite" variant="small" color="errorText">
-      {message}
-    </AppText>
-  ) : null;
-}
 
 export function AgeField({ form }: ProfileFormProps) {
   return (

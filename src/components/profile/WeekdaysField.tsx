@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
-import { FieldError } from './ProfileFields';
+import { FieldError } from '../Field';
 import { WEEKDAY_OPTIONS } from './profileOptions';
 import type { ProfileFormProps } from './useProfileForm';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sumBy } from './numbers';
+import { roundToDecimals, sumBy } from './numbers';
 
 export const macrosSchema = z.object({
   kcal: z.number().nonnegative(),
@@ -26,6 +26,16 @@ export function sumMacros(items: readonly Macros[]): Macros {
     proteinG: sumBy(items, item => item.proteinG),
     carbsG: sumBy(items, item => item.carbsG),
     fatG: sumBy(items, item => item.fatG),
+  };
+}
+
+/** Rounds as a recipe stores its figures: whole kcal, and grams to one decimal. */
+export function roundMacros({ kcal, proteinG, carbsG, fatG }: Macros): Macros {
+  return {
+    kcal: Math.round(kcal),
+    proteinG: roundToDecimals(proteinG, 1),
+    carbsG: roundToDecimals(carbsG, 1),
+    fatG: roundToDecimals(fatG, 1),
   };
 }
 

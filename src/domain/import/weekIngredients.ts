@@ -1,7 +1,7 @@
 import { normalizeText } from '../common/text';
 import type { Ingredient } from '../meals/types';
 import type { Portion } from '../weekPlan/plannedMeals';
-import { isStaple, listProductWords } from './productWords';
+import { isStaple, listProductWords } from '../meals/productWords';
 
 /** Assistants leave a few pinches of seasoning off the list, and rightly so. */
 const MINIMUM_REPORTED_GRAMS = 20;

@@ -4,8 +4,7 @@ import dinners from '../../data/meals/dinner.json';
 import lunches from '../../data/meals/lunch.json';
 import shakes from '../../data/meals/shake.json';
 import snacks from '../../data/meals/snack.json';
-import { type Macros, scaleMacros, sumMacros } from '../common/macros';
-import { roundToDecimals } from '../common/numbers';
+import { type Macros, roundMacros, scaleMacros, sumMacros } from '../common/macros';
 import type { Meal, MealType } from './types';
 
 /** A bundled ingredient. Its macros describe 100 g. */
@@ -53,10 +52,7 @@ function createMeal(record: MealRecord, type: MealType): Meal {
     servings: record.servings,
     cookTimeMinutes: record.cookTimeMinutes,
     artwork: record.artwork,
-    kcal: Math.round(macros.kcal),
-    proteinG: roundToDecimals(macros.proteinG, 1),
-    carbsG: roundToDecimals(macros.carbsG, 1),
-    fatG: roundToDecimals(macros.fatG, 1),
+    ...roundMacros(macros),
     ingredients: portions.map(({ ingredient: { name, aisle }, grams }) => ({ name, grams, aisle })),
     steps: record.steps,
   };

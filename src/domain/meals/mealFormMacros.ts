@@ -1,5 +1,4 @@
-import { scaleMacros, sumMacros, type Macros } from '../common/macros';
-import { roundToDecimals } from '../common/numbers';
+import { roundMacros, scaleMacros, sumMacros, type Macros } from '../common/macros';
 import { parseNumberInput, type NumberInputRule } from '../common/parseNumberInput';
 import { findCatalogueIngredient } from './ingredientLookup';
 import {
@@ -35,12 +34,8 @@ function calculateRowMacros(row: IngredientInput): Macros | null {
 
 export function calculateFormMacros(rows: readonly IngredientInput[]): MacroCalculation {
   const rowMacros = rows.flatMap(row => calculateRowMacros(row) ?? []);
-  const total = sumMacros(rowMacros);
   return {
-    macros:
-      rowMacros.length > 0
-        ? mapMacros(key => roundToDecimals(total[key], key === 'kcal' ? 0 : 1))
-        : null,
+    macros: rowMacros.length > 0 ? roundMacros(sumMacros(rowMacros)) : null,
     uncountedNames: rows
       .filter(row => row.grams.trim() !== '')
       .map(row => row.name.trim())

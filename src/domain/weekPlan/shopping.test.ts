@@ -56,3 +56,9 @@ test('restoreItem keeps ids unique when the removed item’s id has been reused'
     ['Foil', 'item-0'],
   ]);
 });
+
+test('water is not added to the shopping list', () => {
+  expect(addIngredientsToShopping([], [{ name: 'Water', grams: 200, aisle: 'Pantry' }])).toEqual(
+    [],
+  );
+});

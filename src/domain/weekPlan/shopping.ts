@@ -1,5 +1,6 @@
 import { roundToDecimals } from '../common/numbers';
 import { normalizeText } from '../common/text';
+import { isStaple } from '../meals/productWords';
 import type { Ingredient } from '../meals/types';
 import { createUnusedId } from './ids';
 import type { ShoppingItem } from './types';
@@ -57,8 +58,8 @@ function addGrams(item: ShoppingItem, grams: number, plannedMealId?: string): Sh
 }
 
 /**
- * Adds `ingredients` as unpriced manual items, merged with unchecked manual items of the same name
- * and unit. With `plannedMealId`, records the amounts so that `scaleSwapAmounts` can find them.
+ * Adds `ingredients` other than staples as unpriced manual items, merged with unchecked manual items
+ * of the same name and unit. With `plannedMealId`, records the amounts for `scaleSwapAmounts`.
  */
 export function addIngredientsToShopping(
   items: readonly ShoppingItem[],
@@ -66,7 +67,7 @@ export function addIngredientsToShopping(
   plannedMealId?: string,
 ): ShoppingItem[] {
   let result = [...items];
-  for (const { name, grams, aisle } of ingredients) {
+  for (const { name, grams, aisle } of ingredients.filter(item => !isStaple(item.name))) {
     const mergeKey = toMergeKey(name);
     let index = result.findIndex(
       item =>

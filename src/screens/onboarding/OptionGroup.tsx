@@ -1,5 +1,5 @@
 import { OptionCard } from '../../components/OptionCard';
-import { FieldError } from '../../components/profile/ProfileFields';
+import { FieldError } from '../../components/Field';
 import type { ProfileOption } from '../../components/profile/profileOptions';
 import { Column } from '../../components/Stack';
 import { SPACING } from '../../constants/layout';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { FieldError } from '../../components/profile/ProfileFields';
+import { FieldError } from '../../components/Field';
 import { Column, Row } from '../../components/Stack';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { MAXIMUM_FONT_SCALES, TEXT_STYLES } from '../../constants/typography';

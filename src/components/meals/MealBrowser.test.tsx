@@ -17,12 +17,13 @@ const store = createAppStore(createFakeServices());
 const [FIRST_MEAL, SECOND_MEAL] = selectAllMeals(store.getState());
 
 function MealPicker() {
+  const [filters, setFilters] = useState(DEFAULT_BROWSER_FILTERS);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   return (
     <MealBrowser
       selectedIds={selectedIds}
-      filters={DEFAULT_BROWSER_FILTERS}
-      onFiltersChange={() => {}}
+      filters={filters}
+      onFiltersChange={setFilters}
       onPressMeal={meal => setSelectedIds([...selectedIds, meal.id])}
     />
   );

@@ -2,9 +2,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-interface ConfirmSheetProps {
-  title: string;
-  message: string;
+interface ConfirmButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -12,17 +10,10 @@ interface ConfirmSheetProps {
   onCancel: () => void;
 }
 
-export function ConfirmSheet(props: ConfirmSheetProps) {
-  const {
-    title,
-    message,
-    confirmLabel,
-    cancelLabel = 'Cancel',
-    isDestructive,
-    onConfirm,
-    onCancel,
-  } = props;
-  const footer = (
+/** The footer of a sheet that asks a question. */
+export function ConfirmButtons(props: ConfirmButtonsProps) {
+  const { confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onCancel } = props;
+  return (
     <>
       <Button fill variant="secondary" label={cancelLabel} onPress={onCancel} />
       <Button
@@ -33,8 +24,20 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
       />
     </>
   );
+}
+
+interface ConfirmSheetProps extends ConfirmButtonsProps {
+  title: string;
+  message: string;
+}
+
+export function ConfirmSheet({ title, message, ...buttonProps }: ConfirmSheetProps) {
   return (
-    <Sheet title={title} onClose={onCancel} footer={footer}>
+    <Sheet
+      title={title}
+      onClose={buttonProps.onCancel}
+      footer={<ConfirmButtons {...buttonProps} />}
+    >
       <AppText color="secondaryText">{message}</AppText>
     </Sheet>
   );

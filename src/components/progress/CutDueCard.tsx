@@ -17,7 +17,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Column, Row } from '../Stack';
 import { Stepper } from '../Stepper';
-import { NoticeCard } from '../weekPlan/NoticeCard';
+import { NoticeCard } from '../NoticeCard';
 
 export function CutDueCard() {
   const dispatch = useAppDispatch();

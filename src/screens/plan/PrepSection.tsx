@@ -7,7 +7,7 @@ import { CheckCircle } from '../../components/Checkbox';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
-import { NoticeCard } from '../../components/weekPlan/NoticeCard';
+import { NoticeCard } from '../../components/NoticeCard';
 import { ProgressSummary } from '../../components/weekPlan/ProgressSummary';
 import { SPACING } from '../../constants/layout';
 import { formatMinutes } from '../../domain/common/formatNumber';

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
 import { useShowToast } from '../../components/Toast';
-import { NoticeCard } from '../../components/weekPlan/NoticeCard';
+import { NoticeCard } from '../../components/NoticeCard';
 import { ProgressSummary } from '../../components/weekPlan/ProgressSummary';
 import { toImageName } from '../../constants/images';
 import { formatCount } from '../../domain/common/formatNumber';

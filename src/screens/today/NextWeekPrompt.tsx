@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
-import { NoticeCard } from '../../components/weekPlan/NoticeCard';
+import { NoticeCard } from '../../components/NoticeCard';
 import { RepeatWeekButton } from '../../components/weekPlan/RepeatWeekButton';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../store/today/todaySlice';

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { SPACING } from '../../constants/layout';
-import { AppText } from '../AppText';
-import { ArtworkTile } from '../Artwork';
-import { Card } from '../Card';
-import { Column, Row } from '../Stack';
+import { SPACING } from '../constants/layout';
+import { AppText } from './AppText';
+import { ArtworkTile } from './Artwork';
+import { Card } from './Card';
+import { Column, Row } from './Stack';
 
 interface NoticeCardProps {
   image: ComponentProps<typeof ArtworkTile>['name'];

@@ -25,6 +25,12 @@ describe('listLoadChanges', () => {
     ]);
   });
 
+  test('reports a repeat after the third failure with no added weight', () => {
+    const exercise = buildExerciseLog({ targetKg: 0, sets: buildSets(0, [6, 6, 5]) });
+    const failure = buildSession({ exercises: [exercise] });
+    expect(listLatestChanges(failure, failure, failure)).toMatchObject([{ outcome: 'repeat' }]);
+  });
+
   test('is empty for a deload', () => {
     expect(listLatestChanges(SUCCESS, buildSession({ isDeload: true }))).toEqual([]);
   });

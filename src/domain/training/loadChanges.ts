@@ -14,7 +14,7 @@ function getOutcome(exercise: ExerciseLog, lift: Lift): LoadChange['outcome'] {
   if (isSuccessful(exercise)) {
     return 'increase';
   }
-  return lift.failureCount === 0 ? 'reset' : 'repeat';
+  return lift.failureCount === 0 && exercise.targetKg > 0 ? 'reset' : 'repeat';
 }
 
 /** `lifts` is the state directly after `session`. A deload has no load changes. */

@@ -65,6 +65,17 @@ describe('a failed session', () => {
     expect(getTargetKg(applySessions(SUCCESS_AT_70, FAILURE, FAILURE, FAILURE))).toBe(65);
   });
 
+  test.each([
+    [5, 2.5],
+    [0, 0],
+  ])(
+    'three times in a row at %d kg, where 10%% rounds to 0, gives %d kg',
+    (weightKg, expectedKg) => {
+      const failure = buildSquatSession(buildSets(weightKg, [6, 6, 5]));
+      expect(getTargetKg(applySessions(failure, failure, failure))).toBe(expectedKg);
+    },
+  );
+
   test('after a reset counts from one again', () => {
     const lifts = applySessions(SUCCESS_AT_70, FAILURE, FAILURE, FAILURE, FAILURE);
     expect(getTargetKg(lifts)).toBe(65);

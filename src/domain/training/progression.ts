@@ -32,9 +32,13 @@ function toWorkingLoad(targetKg: number, loadPct: number): WorkingLoad {
   return { kg: (targetKg * 100) / loadPct, loadPct };
 }
 
+/** Lowers the target by 10%, or by one increment if the rounding would cancel that. */
 function resetWorkingLoad(workingLoad: WorkingLoad, rule: LoadRule): WorkingLoad {
   const loadKg = (workingLoad.kg * RESET_FACTOR * rule.loadPct) / 100;
-  return toWorkingLoad(roundToStep(loadKg, rule.incrementKg), rule.loadPct);
+  const roundedKg = roundToStep(loadKg, rule.incrementKg);
+  const isLower = roundedKg < calculateTargetKg(workingLoad, rule);
+  const targetKg = isLower ? roundedKg : Math.max(0, roundedKg - rule.incrementKg);
+  return toWorkingLoad(targetKg, rule.loadPct);
 }
 
 /** Returns the lift after `exercise`, which must have at least one done set. */

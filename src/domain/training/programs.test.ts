@@ -27,7 +27,9 @@ describe('exercises', () => {
   });
 
   test('ids are unique and each is used by a program', () => {
-    const slots = Object.values(PROGRAMS).flatMap(({ sessions }) => sessions.flatMap(s => s.slots));
+    const slots = Object.values(PROGRAMS).flatMap(({ sessions }) =>
+      sessions.flatMap(session => session.slots),
+    );
     const usedIds = new Set(slots.flatMap(slot => slot.rotation));
     expect(EXERCISES.map(({ id }) => id).sort()).toEqual([...usedIds].sort());
   });
@@ -103,6 +105,13 @@ describe.each([3, 4, 5])('the %i-day program', daysPerWeek => {
         expect(listExerciseIds(session)).not.toEqual(previousSessions[index]);
       });
     }
+  });
+
+  test('chin-ups and dips, whose load cannot be lowered, have at most 10 reps', () => {
+    const repCounts = WEEKS.flatMap(week => listSessions(program, week).flat())
+      .filter(({ exercise }) => ['chin-up', 'dip'].includes(exercise.id))
+      .map(({ reps }) => reps);
+    expect(Math.max(...repCounts)).toBeLessThanOrEqual(10);
   });
 
   test('the three loading weeks of a block are equal', () => {

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../common/dates';
+import { countDaysBetween, type LocalDate } from '../common/dates';
 import { findAdjustment } from '../targets/findAdjustment';
 import { getAverageWeight } from '../weight/averages';
 import { hasReachedTarget } from './advancePhase';
@@ -8,6 +8,8 @@ import { getCurrentPhase, isCutDue, isUntimedCut, replaceCurrentPhase } from './
 import { createDirectPhase, createOpeningPhase, createTimedCut, extendToGoal } from './planRoute';
 import { reviewAfterWeighIn } from './reviewRoute';
 import type { Phase, RouteContext, RouteState, WeighInsByYear } from './types';
+
+const MAXIMUM_REOPEN_DAY_COUNT = 14;
 
 interface CorrectionContext extends RouteContext {
   /** The weigh-ins before the edit or deletion. */
@@ -28,12 +30,16 @@ function findCorrectedAverage(context: CorrectionContext, date: LocalDate): numb
   return averageKg === getAverageWeight(context.previousWeighIns, date) ? undefined : averageKg;
 }
 
-/** Reactivates the last done phase if only the wrong weight ended it. */
+/** Reactivates the last done phase if it ended recently and only the wrong weight ended it. */
 function reopenPhase(route: RouteState, context: CorrectionContext): RouteState {
   const donePhases = route.phases.filter(phase => phase.status === 'done');
   const phase = donePhases.at(-1);
   const endDate = phase?.estEndDate;
-  if (!endDate || !isInvalidated(context, weighIns => hasReachedTarget(phase, weighIns, endDate))) {
+  const isRecent = endDate && countDaysBetween(endDate, context.today) <= MAXIMUM_REOPEN_DAY_COUNT;
+  if (
+    !isRecent ||
+    !isInvalidated(context, weighIns => hasReachedTarget(phase, weighIns, endDate))
+  ) {
     return route;
   }
   const truncatedRoute = { ...route, phases: donePhases, isGoalCardVisible: false };

@@ -111,6 +111,14 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getTargets().kcal).toBe(2870);
   });
 
+  it('does not reopen a cut that ended over 14 days ago', () => {
+    const scenario = createBodyScenario({ weightKg: 82, goalWeightKg: 83 });
+    scenario.logWeights([50, 51, 52], 77);
+    scenario.logWeights([120], 79.5);
+    scenario.dispatch(deleteWeighIn(scenario.getDate(51)));
+    expect(scenario.getPhase()).toMatchObject({ type: 'bulk', startDate: scenario.getDate(52) });
+  });
+
   it('keeps a phase change that the corrected weight still justifies', () => {
     const scenario = createBodyScenario({ goalWeightKg: 66 });
     scenario.logWeights([30, 31, 32], 66.2);

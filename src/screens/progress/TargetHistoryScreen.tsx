@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
+import { MonthlyList } from '../../components/MonthlyList';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectTargetsHistory } from '../../store/route/selectors';
-import { MonthlyList } from './MonthlyList';
 import { TargetsRow } from './TargetsRow';
 
 export function TargetHistoryScreen() {

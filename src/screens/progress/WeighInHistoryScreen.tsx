@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { MonthlyList } from '../../components/MonthlyList';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Row } from '../../components/Stack';
@@ -13,7 +14,6 @@ import { formatWeight, formatWeightChange } from '../../domain/weight/formatWeig
 import { listNewestFirst } from '../../domain/weight/weighIns';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectWeighIns } from '../../store/weighIns/selectors';
-import { MonthlyList } from './MonthlyList';
 import { WeighInSheet } from './WeighInSheet';
 
 interface WeighInRowProps {

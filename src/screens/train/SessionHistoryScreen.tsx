@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { Screen, useScreenContentStyle } from '../../components/Screen';
+import { MonthlyList } from '../../components/MonthlyList';
+import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Column } from '../../components/Stack';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { formatDate } from '../../domain/common/formatDate';
@@ -18,7 +15,7 @@ import { calculateVolumeKg, countDoneSets, hasDoneSets } from '../../domain/trai
 import type { SessionLog } from '../../domain/training/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { selectHistoryMonths } from '../../store/training/selectors';
+import { selectSessionLogs } from '../../store/training/selectors';
 
 const SessionRow = memo(function SessionRowContent({ log }: { log: SessionLog }) {
   const styles = useStyles();
@@ -46,22 +43,6 @@ const SessionRow = memo(function SessionRowContent({ log }: { log: SessionLog })
   );
 });
 
-/** `logs` is one month of the history: not empty, and oldest first. */
-const MonthSection = memo(function MonthSectionContent({ logs }: { logs: SessionLog[] }) {
-  return (
-    <Column gap={SPACING.small}>
-      <SectionHeader
-        title={formatDate(logs[0]!.date, 'monthYear')}
-        trailing={<Badge label={formatCount(logs.filter(hasDoneSets).length, 'session')} />}
-      />
-      <ListCard>{logs.map(log => <SessionRow key={log.id} log={log} />).reverse()}</ListCard>
-    </Column>
-  );
-});
-
-const renderMonth = ({ item }: ListRenderItemInfo<SessionLog[]>) => <MonthSection logs={item} />;
-const getMonthKey = (logs: SessionLog[]) => logs[0]!.id;
-
 function EmptyHistory() {
   const navigation = useNavigation();
   return (
@@ -76,19 +57,14 @@ function EmptyHistory() {
 }
 
 export function SessionHistoryScreen() {
-  const months = useAppSelector(selectHistoryMonths);
-  const contentStyle = useScreenContentStyle();
+  const logs = useAppSelector(selectSessionLogs);
   return (
     <Screen header={<StackHeader title="Past sessions" />} isScrollable={false}>
-      <FlatList
-        data={months}
-        renderItem={renderMonth}
-        keyExtractor={getMonthKey}
-        initialNumToRender={2}
-        maxToRenderPerBatch={1}
-        windowSize={5}
-        ListEmptyComponent={EmptyHistory}
-        contentContainerStyle={contentStyle}
+      <MonthlyList
+        items={logs}
+        getDate={log => log.date}
+        renderRow={log => <SessionRow log={log} />}
+        emptyState={<EmptyHistory />}
       />
     </Screen>
   );

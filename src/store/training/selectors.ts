@@ -24,19 +24,13 @@ export const selectTrainingDays = (state: RootState) => selectProfile(state).tra
 export const selectPosition = (state: RootState) => state.training.position;
 export const selectLifts = (state: RootState) => state.training.lifts;
 
-/** The newest month first. The logs within a month are oldest first. */
-export const selectHistoryMonths = createSelector([selectHistory], history =>
-  Object.keys(history)
-    .sort()
-    .reverse()
-    .map(monthKey => history[monthKey]!)
-    .filter(logs => logs.length > 0),
-);
-
 /** Newest first. */
-export const selectSessionLogs = createSelector([selectHistoryMonths], months =>
-  ([] as SessionLog[]).concat(...[...months].reverse()).reverse(),
-);
+export const selectSessionLogs = createSelector([selectHistory], history => {
+  const months = Object.keys(history)
+    .sort()
+    .map(monthKey => history[monthKey]!);
+  return ([] as SessionLog[]).concat(...months).reverse();
+});
 
 export const selectLatestLog = (state: RootState): SessionLog | undefined =>
   selectSessionLogs(state)[0];

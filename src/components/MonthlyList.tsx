@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
-import { Divider } from '../../components/Card';
-import { useScreenContentStyle } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { RADIUS, SPACING } from '../../constants/layout';
-import type { LocalDate } from '../../domain/common/dates';
-import { formatDate } from '../../domain/common/formatDate';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { RADIUS, SPACING } from '../constants/layout';
+import type { LocalDate } from '../domain/common/dates';
+import { formatDate } from '../domain/common/formatDate';
+import { createThemedStyles } from '../hooks/useTheme';
+import { Divider } from './Card';
+import { useScreenContentStyle } from './Screen';
+import { SectionHeader } from './SectionHeader';
 
 interface MonthlyListProps<Item> {
   /** Newest first. */

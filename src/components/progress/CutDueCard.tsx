@@ -15,9 +15,9 @@ import { skipCut, startCut } from '../../store/route/thunks';
 import { selectToday } from '../../store/today/todaySlice';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { NoticeCard } from '../NoticeCard';
 import { Column, Row } from '../Stack';
 import { Stepper } from '../Stepper';
-import { NoticeCard } from '../NoticeCard';
 
 export function CutDueCard() {
   const dispatch = useAppDispatch();
@@ -30,7 +30,7 @@ export function CutDueCard() {
     <NoticeCard
       image="sports-medal"
       title="Bulk complete. Time for a cut?"
-      message="A short cut trims the fat you gained before the next bulk. Your targets stay as they are until you choose."
+      message="A few weeks of cutting trim fat before the next bulk. Your targets stay as they are until you choose."
     >
       <Column fill gap={SPACING.betweenCards}>
         <Column align="center" gap={SPACING.tiny}>

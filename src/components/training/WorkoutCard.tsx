@@ -41,20 +41,19 @@ function useWorkoutText(status: DayStatus, session: Session | null) {
   if (!session) {
     return { overline: 'Training', title: 'Year complete', subtitle: 'Ready for another?' };
   }
-  const overline = session.isDeload ? 'Today’s deload' : 'Today’s workout';
-  const nextSession = `${session.name} is next, ${formatUpcomingDay(nextDate, today)}`;
-  switch (status) {
-    case 'due':
-      return { overline, title: session.name, subtitle: formatLineup(session) };
-    case 'inProgress':
-      return { overline: 'In progress', title: session.name, subtitle: formatSetProgress(session) };
-    case 'finished':
-      return { overline: 'Done today', title: `${latestLog?.name}`, subtitle: nextSession };
-    case 'skipped':
-      return { overline: 'Skipped today', title: `${latestLog?.name}`, subtitle: nextSession };
-    default:
-      return { overline: 'Training', title: 'Rest day', subtitle: nextSession };
+  if (status === 'due') {
+    const overline = session.isDeload ? 'Today’s deload' : 'Today’s workout';
+    return { overline, title: session.name, subtitle: formatLineup(session) };
   }
+  if (status === 'inProgress') {
+    return { overline: 'In progress', title: session.name, subtitle: formatSetProgress(session) };
+  }
+  const subtitle = `${session.name} is next, ${formatUpcomingDay(nextDate, today)}`;
+  if (status === 'rest' || !latestLog) {
+    return { overline: 'Training', title: 'Rest day', subtitle };
+  }
+  const overline = status === 'finished' ? 'Done today' : 'Skipped today';
+  return { overline, title: latestLog.name, subtitle };
 }
 
 export function WorkoutCard() {

@@ -21,7 +21,7 @@ const FIXED_CLAUSES = {
   onboarding: 'your starting targets',
   profile: 'you changed your profile',
   correction: 'you corrected a weigh-in',
-  age: 'you’re a year older',
+  age: 'your age moved up with the new year',
 };
 const MACRO_LABELS = { proteinG: 'Protein', carbsG: 'Carbs', fatG: 'Fat' } as const;
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ConfirmButtons } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { formatDate } from '../../domain/common/formatDate';
 import { parseNumberInput } from '../../domain/common/parseNumberInput';
@@ -108,20 +109,15 @@ export function WeighInSheet({ original, onClose }: WeighInSheetProps) {
   }
 
   if (confirmation) {
-    const { title, message, confirmLabel, isDestructive, onConfirm } = confirmation;
-    const footer = (
-      <>
-        <Button fill variant="secondary" label="Go back" onPress={() => setConfirmation(null)} />
-        <Button
-          fill
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={onConfirm}
-        />
-      </>
-    );
+    // `ConfirmSheet` is another element type, so it would close this modal and present a new one.
+    const { title, message, ...buttonProps } = confirmation;
+    const returnToForm = () => setConfirmation(null);
     return (
-      <Sheet title={title} footer={footer} onClose={() => setConfirmation(null)}>
+      <Sheet
+        title={title}
+        footer={<ConfirmButtons {...buttonProps} cancelLabel="Go back" onCancel={returnToForm} />}
+        onClose={returnToForm}
+      >
         <AppText color="secondaryText">{message}</AppText>
       </Sheet>
     );

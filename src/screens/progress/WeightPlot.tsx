@@ -12,7 +12,14 @@ import { useColors } from '../../hooks/useTheme';
 import { AXIS_WIDTH, type PlottedPoint, type WeightChartLayout } from './layOutWeightChart';
 
 const AREA_GRADIENT_ID = 'weight-area';
-const SMALL_DOTS_FROM_COUNT = 45;
+
+/** Sparse weigh-ins equal their average, so their dots must be wider than its line. */
+function getDotRadius(pointCount: number): number {
+  if (pointCount < 15) {
+    return 4;
+  }
+  return pointCount < 45 ? 2.75 : 1.75;
+}
 
 /** One path is one native view, whereas each `Circle` would be a view of its own. */
 function buildDotsPath(centers: readonly ChartPoint[], radius: number): string {
@@ -36,7 +43,6 @@ export const WeightPlot = memo(function WeightPlotContent({
   }));
   const gridLines = ticks.map(({ y }) => ({ start: { x: AXIS_WIDTH, y }, end: { x: width, y } }));
   const gapStroke = { stroke: colors.brand, strokeWidth: 1.5, strokeDasharray: '3 5' };
-  const dotRadius = points.length < SMALL_DOTS_FROM_COUNT ? 2.75 : 1.75;
   return (
     <>
       <Defs>
@@ -69,7 +75,7 @@ export const WeightPlot = memo(function WeightPlotContent({
       <Path
         d={buildDotsPath(
           points.map(point => point.weight),
-          dotRadius,
+          getDotRadius(points.length),
         )}
         fill={colors.controlOutline}
         fillOpacity={0.8}

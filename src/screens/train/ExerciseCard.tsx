@@ -5,7 +5,7 @@ import { Card, Divider } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { SPACING } from '../../constants/layout';
-import { findExercise } from '../../domain/training/exercises';
+import { findExercise, MAIN_LIFTS } from '../../domain/training/exercises';
 import { formatSeconds, formatSignedKg } from '../../domain/training/formatTraining';
 import { calculateChangeSinceLastKg } from '../../domain/training/loadChanges';
 import type { SetEdit } from '../../domain/training/sets';
@@ -32,6 +32,7 @@ function ExerciseNotes({ exerciseId }: { exerciseId: string }) {
   if (!exercise) {
     return null;
   }
+  const rest = `${formatSeconds(exercise.restSeconds)} between sets.`;
   return (
     <>
       <Divider />
@@ -39,7 +40,11 @@ function ExerciseNotes({ exerciseId }: { exerciseId: string }) {
         <Note icon="bulb-outline" text={exercise.cue} />
         <Note
           icon="timer-outline"
-          text={`Rest ${formatSeconds(exercise.restSeconds)} between sets.`}
+          text={
+            MAIN_LIFTS.includes(exercise)
+              ? `Warm up with two lighter sets, then rest ${rest}`
+              : `Rest ${rest}`
+          }
         />
         {exercise.equipment === 'dumbbell' && (
           <Note icon="barbell-outline" text="Log the weight of one dumbbell." />

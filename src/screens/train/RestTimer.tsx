@@ -43,7 +43,7 @@ export function RestTimer({ endTime, onChange }: RestTimerProps) {
   }, [clock, endTime, haptics, onChange]);
 
   return (
-    <Row fill wrap gap={SPACING.tiny}>
+    <Row fill wrap justify="space-between" gap={SPACING.tiny}>
       <Column accessible role="timer" style={styles.countdown}>
         <AppText variant="caption" color="secondaryText">
           Rest

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BUTTON_HEIGHT, SPACING } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
@@ -34,10 +38,17 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the child scrolls by itself, as a virtualized list does. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, isScrollable = true, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  scrollViewRef,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle();
@@ -46,6 +57,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       {!!header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={(footer ? FOOTER_HEIGHT : 0) + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"

@@ -47,6 +47,19 @@ describe('getMealArtwork', () => {
     expect(artwork).toEqual(['burrito', 'poultry-leg', 'avocado']);
   });
 
+  test.each([
+    ['Chicken tikka wrap', 'burrito'],
+    ['Tuna salad sandwich', 'sandwich'],
+    ['Burger with a side salad', 'hamburger'],
+  ])('takes the dish that "%s" is', (name, expectedImage) => {
+    expect(getMealArtwork(buildRecipe({ name }))[0]).toBe(expectedImage);
+  });
+
+  test('prefers a food to the empty bowl as the main image', () => {
+    const artwork = getMealArtwork(buildRecipe({ name: 'Overnight oats with blueberries' }));
+    expect(artwork).toEqual(['blueberries', 'bowl-with-spoon', 'sheaf-of-rice']);
+  });
+
   test('continues with the heaviest ingredients', () => {
     const ingredients = [
       { name: 'Garlic', grams: 5 },

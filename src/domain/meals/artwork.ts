@@ -13,6 +13,22 @@ const DEFAULT_ARTWORK: Record<MealType, string[]> = {
   shake: ['cup-with-straw', 'glass-of-milk', 'ice'],
 };
 
+/** Images that do not read as a meal. One is the main image only if no other keyword matches. */
+const SIDE_IMAGES = new Set([
+  'amphora',
+  'bowl-with-spoon',
+  'canned-food',
+  'garlic',
+  'glass-of-milk',
+  'herb',
+  'jar',
+  'mushroom',
+  'onion',
+  'salt',
+  'sheaf-of-rice',
+]);
+const CLAUSE_SEPARATOR = /\s(?:with|and|on|in|&)\s|[,(+]/i;
+
 /** Maps a keyword (one stem, or two separated by a space) to an image name. */
 type KeywordIndex = ReadonlyMap<string, string>;
 
@@ -53,6 +69,14 @@ function findImages(text: string, keywordIndex: KeywordIndex): string[] {
   return images;
 }
 
+/** Returns the last dish of the first clause that has one: "Tikka wrap with salad" is a wrap. */
+function findDishImages(name: string): string[] {
+  return name
+    .split(CLAUSE_SEPARATOR)
+    .flatMap(clause => findImages(clause, DISH_INDEX).slice(-1))
+    .slice(0, 1);
+}
+
 /** Returns three distinct image names: the main image, then two small ones. */
 export function getMealArtwork(
   recipe: Pick<Recipe, 'name' | 'type' | 'ingredients' | 'artwork'>,
@@ -61,12 +85,13 @@ export function getMealArtwork(
     return recipe.artwork;
   }
   const ingredientsByWeight = [...recipe.ingredients].sort((a, b) => b.grams - a.grams);
-  const images = new Set([
-    ...findImages(recipe.name, DISH_INDEX).slice(0, 1),
+  const foundImages = [
+    ...findDishImages(recipe.name),
     ...findImages(recipe.name, FOOD_INDEX),
     ...ingredientsByWeight.flatMap(({ name }) => findImages(name, FOOD_INDEX).slice(0, 1)),
-    ...DEFAULT_ARTWORK[recipe.type],
-  ]);
+  ];
+  const mainImages = foundImages.filter(image => !SIDE_IMAGES.has(image)).slice(0, 1);
+  const images = new Set([...mainImages, ...foundImages, ...DEFAULT_ARTWORK[recipe.type]]);
   return [...images].slice(0, IMAGES_PER_MEAL);
 }
 

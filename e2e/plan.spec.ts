@@ -72,6 +72,29 @@ test('a partly overlapped plan keeps its own shopping list', async ({ page }) =>
   await expect(getCheckbox(page, 'Bananas')).not.toBeChecked();
 });
 
+for (const section of ['Shopping', 'Prep'] as const) {
+  test(`${section} mounts only the rows near the screen of a 500-line list`, async ({ page }) => {
+    await openApp(page, { state: 'week-long-lists' });
+    await openPlanSection(page, section);
+    await page.getByRole('checkbox').first().click();
+    await expect(page.getByText('1 of 500')).toBeVisible();
+    expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
+  });
+}
+
+test('an item typed across the week’s last midnight goes on that week’s list', async ({ page }) => {
+  await openApp(page, { state: 'week-several' });
+  await resumeAppAt(page, '2027-01-17T23:00:00Z');
+  await openPlanSection(page, 'Shopping');
+  await pressButton(page, 'Add item');
+  await page.getByLabel('Name').fill('Limes');
+  await page.getByLabel('Aisle').fill('Produce');
+  await resumeAppAt(page, '2027-01-18T00:10:00Z');
+  await pressButton(page, 'Add to list');
+  await page.getByRole('radio', { name: 'Last week' }).click();
+  await expect(page.getByRole('button', { name: 'Edit Limes' })).toBeVisible();
+});
+
 test.describe('prep', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { state: 'week-round-figures' });

@@ -85,11 +85,25 @@ function buildLongContentState(today: LocalDate) {
   return createWeekPlanStore([{ ...plan, shopping }], today).getState();
 }
 
+function buildLongListsState(today: LocalDate) {
+  const plan = buildWeekPlan({ weekStart: today });
+  const indexes = Array.from({ length: 500 }, (_, index) => index);
+  const shopping = indexes.map(index => ({
+    ...plan.shopping[0]!,
+    id: `item-${index}`,
+    name: `Product ${index + 1}`,
+    aisle: `Aisle ${Math.floor(index / 25) + 1}`,
+  }));
+  const prep = indexes.map(index => ({ ...plan.prep[0]!, id: `step-${index}` }));
+  return createWeekPlanStore([{ ...plan, shopping, prep }], today).getState();
+}
+
 export const sampleStates: SampleStates = {
   'week-active': buildMidweekState,
   'week-finished': buildFinishedState,
   'week-round-figures': buildRoundFiguresState,
   'week-long-content': buildLongContentState,
+  'week-long-lists': buildLongListsState,
   'week-no-lists': today =>
     createWeekPlanStore(
       [buildWeekPlan({ weekStart: today, shopping: [], prep: [] })],

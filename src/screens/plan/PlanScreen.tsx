@@ -48,31 +48,33 @@ export function PlanScreen({ route }: BottomTabScreenProps<TabParamList, 'Plan'>
     <TabHeader overline="Meals, shopping and prep" title="Plan" />
   );
 
+  const weekChips = options.length > 1 && (
+    <ChipRow>
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          isSelected={option.plan === plan}
+          onPress={() => showPlan(option.plan?.id)}
+        />
+      ))}
+    </ChipRow>
+  );
+
   return (
     <Screen header={header} isScrollable={false}>
-      {/* The key resets the scroll position for each section. */}
-      <ScrollView
-        key={section}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentStyle}
-      >
-        {options.length > 1 && (
-          <ChipRow>
-            {options.map(option => (
-              <Chip
-                key={option.label}
-                label={option.label}
-                isSelected={option.plan === plan}
-                onPress={() => showPlan(option.plan?.id)}
-              />
-            ))}
-          </ChipRow>
-        )}
-        {!plan && <NoPlan>{buildButton}</NoPlan>}
-        {plan && section === 'week' && <WeekSection plan={plan} onShowPlan={showPlan} />}
-        {plan && section === 'shopping' && <ShoppingSection key={plan.id} plan={plan} />}
-        {plan && section === 'prep' && <PrepSection plan={plan} />}
-      </ScrollView>
+      {(!plan || section === 'week') && (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+          {weekChips}
+          {plan ? (
+            <WeekSection plan={plan} onShowPlan={showPlan} />
+          ) : (
+            <NoPlan>{buildButton}</NoPlan>
+          )}
+        </ScrollView>
+      )}
+      {plan && section === 'shopping' && <ShoppingSection plan={plan} header={weekChips} />}
+      {plan && section === 'prep' && <PrepSection plan={plan} header={weekChips} />}
     </Screen>
   );
 }

@@ -1,13 +1,13 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { ListCard } from '../../components/Card';
 import { CheckCircle } from '../../components/Checkbox';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCardRow } from '../../components/ListCardRow';
+import { NoticeCard } from '../../components/NoticeCard';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
-import { NoticeCard } from '../../components/NoticeCard';
 import { ProgressSummary } from '../../components/weekPlan/ProgressSummary';
 import { SPACING } from '../../constants/layout';
 import { formatMinutes } from '../../domain/common/formatNumber';
@@ -16,6 +16,7 @@ import type { PrepStep, WeekPlan } from '../../domain/weekPlan/types';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { togglePrepStep } from '../../store/weekPlans/checklistThunks';
+import { useChecklistProps } from './useChecklistProps';
 
 interface PrepRowProps {
   weekPlanId: string;
@@ -51,41 +52,63 @@ const PrepRow = memo(function PrepRowView({ weekPlanId, step, stepIndex }: PrepR
   );
 });
 
-export function PrepSection({ plan }: { plan: WeekPlan }) {
-  const { prep } = plan;
-  if (prep.length === 0) {
-    return (
-      <EmptyState
-        images={['cook', 'timer-clock', 'carrot']}
-        tint="dinnerTint"
-        title="No prep this week"
-        message="This plan came without a prep session. Open a meal under Week to cook it fresh."
-      />
-    );
-  }
-  const doneCount = prep.filter(step => step.done).length;
-  const isFinished = doneCount === prep.length;
+function PrepSummary({ steps }: { steps: readonly PrepStep[] }) {
+  const doneCount = steps.filter(step => step.done).length;
   return (
-    <>
-      <ProgressSummary
-        figure={formatMinutes(calculatePrepMinutes(prep))}
-        suffix="in total"
-        status={isFinished ? 'All done' : `${doneCount} of ${prep.length}`}
-        progress={{ label: 'Prep steps', value: doneCount, maximum: prep.length }}
-      />
-      <ListCard>
-        {prep.map((step, stepIndex) => (
-          <PrepRow key={step.id} weekPlanId={plan.id} step={step} stepIndex={stepIndex} />
-        ))}
-      </ListCard>
-      {isFinished && (
-        <NoticeCard
-          image="party-popper"
-          title="Prep is finished"
-          message="The week’s cooking is behind you. All that’s left is eating it."
-        />
+    <ProgressSummary
+      figure={formatMinutes(calculatePrepMinutes(steps))}
+      suffix="in total"
+      status={doneCount === steps.length ? 'All done' : `${doneCount} of ${steps.length}`}
+      progress={{ label: 'Prep steps', value: doneCount, maximum: steps.length }}
+    />
+  );
+}
+
+interface PrepSectionProps {
+  plan: WeekPlan;
+  /** Scrolls with the list, above the summary. */
+  header: ReactNode;
+}
+
+export function PrepSection({ plan, header }: PrepSectionProps) {
+  const checklistProps = useChecklistProps();
+  const { prep } = plan;
+  const isEmpty = prep.length === 0;
+  const isFinished = !isEmpty && prep.every(step => step.done);
+  return (
+    <FlatList
+      {...checklistProps}
+      data={prep}
+      renderItem={({ item, index }) => (
+        <ListCardRow isFirst={index === 0} isLast={index === prep.length - 1}>
+          <PrepRow weekPlanId={plan.id} step={item} stepIndex={index} />
+        </ListCardRow>
       )}
-    </>
+      ListHeaderComponent={
+        <>
+          {header}
+          {isEmpty ? (
+            <EmptyState
+              images={['cook', 'timer-clock', 'carrot']}
+              tint="dinnerTint"
+              title="No prep this week"
+              message="This plan came without a prep session. Open a meal under Week to cook it fresh."
+            />
+          ) : (
+            <PrepSummary steps={prep} />
+          )}
+        </>
+      }
+      ListFooterComponent={
+        isFinished ? (
+          <NoticeCard
+            image="party-popper"
+            title="Prep is finished"
+            message="The week’s cooking is behind you. All that’s left is eating it."
+          />
+        ) : null
+      }
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ConfirmButtons } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { useShowToast } from '../../components/Toast';
 import {
@@ -20,13 +21,15 @@ import {
 import { ShoppingItemForm } from './ShoppingItemForm';
 
 interface ShoppingItemSheetProps {
-  plan: WeekPlan;
+  /** The sheet keeps this plan, even if Plan moves to another week at midnight. */
+  initialPlan: WeekPlan;
   /** The manual item to edit. The sheet adds one when absent. */
   item?: ShoppingItem;
   onClose: () => void;
 }
 
-export function ShoppingItemSheet({ plan, item, onClose }: ShoppingItemSheetProps) {
+export function ShoppingItemSheet({ initialPlan, item, onClose }: ShoppingItemSheetProps) {
+  const [plan] = useState(initialPlan);
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const initialForm = item ? toShoppingForm(item) : EMPTY_SHOPPING_FORM;
@@ -66,13 +69,16 @@ export function ShoppingItemSheet({ plan, item, onClose }: ShoppingItemSheetProp
   if (isConfirmingDiscard) {
     const resumeEditing = () => setIsConfirmingDiscard(false);
     const footer = (
-      <>
-        <Button fill variant="secondary" label="Keep editing" onPress={resumeEditing} />
-        <Button fill variant="danger" label="Discard" onPress={onClose} />
-      </>
+      <ConfirmButtons
+        isDestructive
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={resumeEditing}
+      />
     );
     return (
-      <Sheet title="Discard changes?" footer={footer} onClose={resumeEditing}>
+      <Sheet title="Discard your changes?" footer={footer} onClose={resumeEditing}>
         <AppText color="secondaryText">What you typed hasn’t been saved.</AppText>
       </Sheet>
     );

@@ -1,123 +1,112 @@
-import { Fragment, useMemo, useState } from 'react';
-import { AppText } from '../../components/AppText';
+import { memo, useState, type ReactNode } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCardRow } from '../../components/ListCardRow';
+import { NoticeCard } from '../../components/NoticeCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
-import { useShowToast } from '../../components/Toast';
-import { NoticeCard } from '../../components/NoticeCard';
-import { ProgressSummary } from '../../components/weekPlan/ProgressSummary';
 import { toImageName } from '../../constants/images';
-import { formatCount } from '../../domain/common/formatNumber';
-import { formatMoney } from '../../domain/common/money';
+import { SPACING } from '../../constants/layout';
 import { getAisleArtwork } from '../../domain/meals/artwork';
-import {
-  calculateShoppingTotals,
-  formatShoppingList,
-  groupByAisle,
-} from '../../domain/weekPlan/shoppingSummary';
+import { formatShoppingList, groupByAisle } from '../../domain/weekPlan/shoppingSummary';
 import type { ShoppingItem, WeekPlan } from '../../domain/weekPlan/types';
-import { useServices } from '../../hooks/useServices';
+import { useCopyText } from '../../hooks/useCopyText';
 import { ShoppingItemSheet } from './ShoppingItemSheet';
 import { ShoppingRow } from './ShoppingRow';
+import { ShoppingSummary } from './ShoppingSummary';
+import { useChecklistProps } from './useChecklistProps';
 
-function ShoppingSummary({ plan: { shopping, currency, storeName } }: { plan: WeekPlan }) {
-  const totals = calculateShoppingTotals(shopping, currency);
-  const { checkedCount, unpricedCount } = totals;
+const AisleHeader = memo(function AisleHeaderView({ aisle }: { aisle: string }) {
+  const imageName = toImageName(getAisleArtwork(aisle));
+  return <SectionHeader title={aisle} leading={<Artwork name={imageName} size={26} />} />;
+});
+
+function ShoppingActions({ plan, onAdd }: { plan: WeekPlan; onAdd: () => void }) {
+  const copyText = useCopyText();
+  const copyList = () => copyText(formatShoppingList(plan), 'Shopping list copied');
   return (
-    <ProgressSummary
-      figure={formatMoney(totals.checkedPrice, currency)}
-      suffix={`of ${formatMoney(totals.totalPrice, currency)}`}
-      status={`${checkedCount} of ${shopping.length}`}
-      progress={{ label: 'Shopping items', value: checkedCount, maximum: shopping.length }}
-    >
-      <AppText variant="caption" color="summarySecondaryText">
-        Your assistant’s price estimates{storeName && ` for ${storeName}`}.
-        {unpricedCount > 0 && `\n${formatCount(unpricedCount, 'item has', 'items have')} no price.`}
-      </AppText>
-    </ProgressSummary>
+    <Row wrap style={styles.actions}>
+      <Button compact fill variant="secondary" icon="add" label="Add item" onPress={onAdd} />
+      <Button
+        compact
+        fill
+        variant="secondary"
+        icon="copy-outline"
+        label="Copy list"
+        onPress={copyList}
+      />
+    </Row>
   );
 }
 
-function AisleHeader({ aisle }: { aisle: string }) {
-  const imageName = useMemo(() => toImageName(getAisleArtwork(aisle)), [aisle]);
-  return <SectionHeader title={aisle} leading={<Artwork name={imageName} size={26} />} />;
+interface ShoppingSectionProps {
+  plan: WeekPlan;
+  /** Scrolls with the list, above the summary. */
+  header: ReactNode;
 }
 
-export function ShoppingSection({ plan }: { plan: WeekPlan }) {
-  const { clipboard } = useServices();
-  const showToast = useShowToast();
+export function ShoppingSection({ plan, header }: ShoppingSectionProps) {
+  const checklistProps = useChecklistProps();
   const [editedItem, setEditedItem] = useState<ShoppingItem | 'new' | null>(null);
-
-  async function copyList() {
-    try {
-      await clipboard.setString(formatShoppingList(plan));
-      showToast({ message: 'Shopping list copied' });
-    } catch {
-      showToast({ message: 'Could not copy the list. Try again.' });
-    }
-  }
-
-  const addButtonProps = {
-    icon: 'add',
-    label: 'Add item',
-    onPress: () => setEditedItem('new'),
-  } as const;
+  const addItem = () => setEditedItem('new');
+  const isEmpty = plan.shopping.length === 0;
+  const isFinished = !isEmpty && plan.shopping.every(item => item.checked);
+  const sections = groupByAisle(plan.shopping).map(({ aisle, items }) => ({
+    key: aisle,
+    data: items,
+  }));
 
   return (
     <>
-      {plan.shopping.length === 0 ? (
-        <EmptyState
-          images={['basket', 'broccoli', 'egg']}
-          title="Nothing to buy"
-          message="This week’s list is empty. Add whatever you need."
-        >
-          <Button {...addButtonProps} />
-        </EmptyState>
-      ) : (
-        <>
-          <ShoppingSummary plan={plan} />
-          <Row wrap>
-            <Button compact fill variant="secondary" {...addButtonProps} />
-            <Button
-              compact
-              fill
-              variant="secondary"
-              icon="copy-outline"
-              label="Copy list"
-              onPress={copyList}
+      <SectionList
+        {...checklistProps}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) => <AisleHeader aisle={section.key} />}
+        renderItem={({ item, index, section }) => (
+          <ListCardRow isFirst={index === 0} isLast={index === section.data.length - 1}>
+            <ShoppingRow
+              weekPlanId={plan.id}
+              item={item}
+              currency={plan.currency}
+              onEdit={setEditedItem}
             />
-          </Row>
-          {groupByAisle(plan.shopping).map(({ aisle, items }) => (
-            <Fragment key={aisle}>
-              <AisleHeader aisle={aisle} />
-              <ListCard>
-                {items.map(item => (
-                  <ShoppingRow
-                    key={item.id}
-                    weekPlanId={plan.id}
-                    item={item}
-                    currency={plan.currency}
-                    onEdit={setEditedItem}
-                  />
-                ))}
-              </ListCard>
-            </Fragment>
-          ))}
-          {plan.shopping.every(item => item.checked) && (
+          </ListCardRow>
+        )}
+        ListHeaderComponent={
+          <>
+            {header}
+            {isEmpty ? (
+              <EmptyState
+                images={['basket', 'broccoli', 'egg']}
+                title="Nothing to buy"
+                message="This week’s list is empty. Add whatever you need."
+              >
+                <Button icon="add" label="Add item" onPress={addItem} />
+              </EmptyState>
+            ) : (
+              <>
+                <ShoppingSummary plan={plan} />
+                <ShoppingActions plan={plan} onAdd={addItem} />
+              </>
+            )}
+          </>
+        }
+        ListFooterComponent={
+          isFinished ? (
             <NoticeCard
               image="shopping-bags"
               title="That’s everything"
               message="When you’re home, Prep takes you through the cooking."
             />
-          )}
-        </>
-      )}
+          ) : null
+        }
+      />
       {editedItem && (
         <ShoppingItemSheet
-          plan={plan}
+          initialPlan={plan}
           item={editedItem === 'new' ? undefined : editedItem}
           onClose={() => setEditedItem(null)}
         />
@@ -125,3 +114,7 @@ export function ShoppingSection({ plan }: { plan: WeekPlan }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginBottom: SPACING.betweenCards },
+});

@@ -1,8 +1,8 @@
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
+import { NoticeCard } from '../../components/NoticeCard';
 import { SectionHeader } from '../../components/SectionHeader';
 import { DayMealList } from '../../components/weekPlan/DayMealList';
-import { NoticeCard } from '../../components/NoticeCard';
 import { isEaten, listDayMeals } from '../../domain/weekPlan/plannedMeals';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectTodayPlanDay } from '../../store/weekPlans/selectors';

@@ -68,3 +68,11 @@ test('Swap into plan puts a meal in the chosen day and slot', async ({ page }) =
     /Plain oats.*Hearty stew.*Fish supper/,
   );
 });
+
+test('a meal cannot be swapped into a slot that already holds it', async ({ page }) => {
+  await openTab(page, 'Meals');
+  await pressButton(page, 'Plain oats');
+  await pressButton(page, 'Swap into plan');
+  await expect(page.getByText('It’s already there')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Confirm swap' })).toBeDisabled();
+});

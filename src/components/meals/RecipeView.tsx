@@ -95,7 +95,7 @@ export function RecipeView(props: RecipeViewProps) {
         <Banner
           tone="neutral"
           title={`No ${getMissingPartName(hasIngredients, hasSteps)} yet`}
-          message="Add what’s missing by editing the meal."
+          message="Edit this meal in Meals to add what’s missing."
         />
       )}
     </Column>

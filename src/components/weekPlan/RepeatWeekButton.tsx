@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../store/today/todaySlice';
 import {
   selectConflictingWeekPlans,
-  selectProposedWeekStart,
+  selectFirstUnplannedDate,
 } from '../../store/weekPlans/selectors';
 import { saveRepeatedWeekPlan } from '../../store/weekPlans/thunks';
 import { Button } from '../Button';
@@ -28,7 +28,7 @@ interface RepeatWeekSheetProps extends RepeatWeekButtonProps {
 function RepeatWeekSheet({ source, title, onRepeated, onClose }: RepeatWeekSheetProps) {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const weekStart = useAppSelector(selectProposedWeekStart);
+  const weekStart = useAppSelector(selectFirstUnplannedDate);
   const conflictingPlans = useAppSelector(state => selectConflictingWeekPlans(state, weekStart));
   const weekRange = formatWeekRange(weekStart);
   const conflictingRanges = conflictingPlans.map(plan => formatWeekRange(plan.weekStart));
@@ -56,7 +56,7 @@ function RepeatWeekSheet({ source, title, onRepeated, onClose }: RepeatWeekSheet
   );
 }
 
-/** Copies `source` to the proposed start date, after a confirmation. */
+/** Copies `source` to the first date without a plan, after a confirmation. */
 export function RepeatWeekButton({ compact, ...sheetProps }: RepeatWeekButtonProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = getWeekPlanStatus(sheetProps.source, useAppSelector(selectToday));

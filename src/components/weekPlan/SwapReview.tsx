@@ -30,6 +30,11 @@ function compareDraft({ currentMeal, nextMeal, servings }: SwapDraft) {
   return compareSwapKcal(calculatePortionMacros(currentMeal).kcal, nextMeal.kcal * servings);
 }
 
+/** Such a swap would only put the slot's ingredients on the shopping list a second time. */
+function isSameMeal({ currentMeal, nextMeal }: SwapDraft): boolean {
+  return currentMeal.recipe.mealId === nextMeal.id;
+}
+
 function formatKcalDifference(kcalDifference: number): string {
   if (kcalDifference === 0) {
     return 'The same kcal as planned';
@@ -44,6 +49,11 @@ interface SwapReviewProps {
 
 /** The content of a sheet that confirms a swap. Its footer holds a `ConfirmSwapButton`. */
 export function SwapReview({ draft, onChangeServings }: SwapReviewProps) {
+  if (isSameMeal(draft)) {
+    return (
+      <Banner tone="neutral" title="It’s already there" message="Choose another day or slot." />
+    );
+  }
   const { currentMeal, nextMeal, servings } = draft;
   const { kcalDifference, isOutsideTolerance } = compareDraft(draft);
   const title = formatKcalDifference(Math.round(kcalDifference));
@@ -97,5 +107,5 @@ export function ConfirmSwapButton({ draft, onDone }: { draft: SwapDraft; onDone:
   }
 
   const label = compareDraft(draft).isOutsideTolerance ? 'Swap anyway' : 'Confirm swap';
-  return <Button fill label={label} onPress={confirmSwap} />;
+  return <Button fill label={label} disabled={isSameMeal(draft)} onPress={confirmSwap} />;
 }

@@ -1,5 +1,6 @@
 import { parseNumberInput, type NumberInputRule } from '../common/parseNumberInput';
 import { MAXIMUM_MEAL_KCAL } from '../reply/limits';
+import { DEFAULT_AISLE } from '../weekPlan/shoppingSummary';
 import { findCatalogueIngredient } from './ingredientLookup';
 import { getMacroInputs, INGREDIENT_GRAMS_RULE } from './mealFormMacros';
 import { isBlankIngredient, mapMacros, type MacroKey, type MealFormValues } from './mealFormValues';
@@ -22,7 +23,6 @@ export type MealFormErrors = Partial<Record<MealFormField, string>>;
 
 type MealFormResult = { ok: true; content: MealContent } | { ok: false; errors: MealFormErrors };
 
-const FALLBACK_AISLE = 'Other';
 const SERVINGS_RULE: NumberInputRule = { minimum: 1, maximum: 50, isInteger: true };
 const COOK_TIME_RULE: NumberInputRule = { minimum: 1, maximum: 1440, unit: 'min', isInteger: true };
 const MACRO_GRAMS_RULE: NumberInputRule = { ...INGREDIENT_GRAMS_RULE, maximum: 750 };
@@ -37,7 +37,7 @@ function getAisle(name: string, originalMeal?: Meal): string {
   const ingredient =
     originalMeal?.ingredients.find(original => original.name.trim() === name) ??
     findCatalogueIngredient(name);
-  return ingredient?.aisle ?? FALLBACK_AISLE;
+  return ingredient?.aisle ?? DEFAULT_AISLE;
 }
 
 /** Validates `values`, dropping blank rows. `originalMeal` supplies the aisles and the artwork. */

@@ -18,6 +18,11 @@ export function toPlannedRecipe(meal: Meal): PlannedRecipe {
   return plannedRecipeSchema.parse({ ...meal, mealId: meal.id });
 }
 
+/** Returns `meal` with `recipe` in it. The slot keeps its type, so a lunch stays a lunch. */
+export function setSlotRecipe(meal: ResolvedMeal, recipe: PlannedRecipe): ResolvedMeal {
+  return { ...meal, recipe: { ...recipe, type: meal.recipe.type } };
+}
+
 export function getRecipe(plan: PlanMeals, meal: PlannedMeal): PlannedRecipe {
   const recipe = plan.recipes[meal.recipeId];
   if (!recipe) {

@@ -1,5 +1,5 @@
 import { toPlanTargets } from './createWeekPlan';
-import { normalizeMeals, resolveMeals } from './plannedMeals';
+import { normalizeMeals, resolveMeals, setSlotRecipe } from './plannedMeals';
 import type { PlannedRecipe, WeekPlan } from './types';
 
 /**
@@ -12,8 +12,7 @@ export function repeatWeekPlan(
   getLatestRecipe: (recipe: PlannedRecipe) => PlannedRecipe,
 ): WeekPlan {
   const meals = resolveMeals(source).map(meal => ({
-    ...meal,
-    recipe: getLatestRecipe(meal.recipe),
+    ...setSlotRecipe(meal, getLatestRecipe(meal.recipe)),
     eatenAt: null,
   }));
   return {

@@ -1,6 +1,12 @@
 import type { LocalDate } from '../common/dates';
 import { getMealDate } from './mealEdits';
-import { isEaten, normalizeMeals, resolveMeals, type ResolvedMeal } from './plannedMeals';
+import {
+  isEaten,
+  normalizeMeals,
+  resolveMeals,
+  setSlotRecipe,
+  type ResolvedMeal,
+} from './plannedMeals';
 import type { PlannedRecipe, WeekPlan } from './types';
 
 /**
@@ -21,6 +27,6 @@ export function replaceRecipe(
   }
   return {
     ...plan,
-    ...normalizeMeals(meals.map(meal => (isAffected(meal) ? { ...meal, recipe } : meal))),
+    ...normalizeMeals(meals.map(meal => (isAffected(meal) ? setSlotRecipe(meal, recipe) : meal))),
   };
 }

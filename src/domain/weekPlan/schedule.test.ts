@@ -1,6 +1,7 @@
 import { buildWeekPlan } from '../../../test/buildWeekPlan';
 import {
   buildSchedule,
+  findFirstUnplannedDate,
   findImminentPlanEnd,
   getDayAccess,
   getNearestDayIndex,
@@ -48,6 +49,14 @@ describe('proposeWeekStart', () => {
   test('returns the day after the last plan if a plan covers today', () => {
     expect(proposeWeekStart(buildSchedule([laterPlan, plan]), '2027-01-14')).toBe('2027-02-01');
   });
+});
+
+test.each([
+  ['2027-01-11', '2027-01-11'],
+  ['2027-01-14', '2027-01-20'],
+])('on %s findFirstUnplannedDate returns %s, before a later plan', (today, expected) => {
+  const schedule = buildSchedule([plan, buildWeekPlan({ weekStart: '2027-01-27' })]);
+  expect(findFirstUnplannedDate(schedule, today)).toBe(expected);
 });
 
 describe('findImminentPlanEnd', () => {

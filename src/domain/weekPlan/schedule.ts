@@ -61,13 +61,21 @@ export function proposeWeekStart(schedule: readonly PlanDay[], today: LocalDate)
   return lastDay && schedule.some(day => day.date === today) ? addDays(lastDay.date, 1) : today;
 }
 
+/** Returns the first date from `today` on that no plan covers. */
+export function findFirstUnplannedDate(schedule: readonly PlanDay[], today: LocalDate): LocalDate {
+  const plannedDates = new Set(schedule.map(day => day.date));
+  let date = today;
+  while (plannedDates.has(date)) {
+    date = addDays(date, 1);
+  }
+  return date;
+}
+
 /** Returns the last planned date if it is today or tomorrow and the day after it has no plan. */
 export function findImminentPlanEnd(
   schedule: readonly PlanDay[],
   today: LocalDate,
 ): LocalDate | undefined {
-  const isPlanned = (date: LocalDate) => schedule.some(day => day.date === date);
-  return isPlanned(today)
-    ? [today, addDays(today, 1)].find(date => !isPlanned(addDays(date, 1)))
-    : undefined;
+  const endDate = addDays(findFirstUnplannedDate(schedule, today), -1);
+  return [today, addDays(today, 1)].includes(endDate) ? endDate : undefined;
 }

@@ -10,6 +10,7 @@ import {
   normalizeMeals,
   resolveMeal,
   resolveMeals,
+  setSlotRecipe,
   updateById,
   type Portion,
   type ResolvedMeal,
@@ -80,8 +81,7 @@ export function setSlotContent(
   { recipe, servings, shoppingAmounts }: SlotContent,
 ): WeekPlan {
   const meals = updateById(resolveMeals(plan), plannedMealId, meal => ({
-    ...meal,
-    recipe,
+    ...setSlotRecipe(meal, recipe),
     servings,
     eatenAt: null,
   }));

@@ -1,5 +1,6 @@
 import { buildPlannedRecipe, buildWeekPlan } from '../../../test/buildWeekPlan';
 import { createWeekPlanStore } from '../../../test/createWeekPlanStore';
+import { getRecipe } from '../../domain/weekPlan/plannedMeals';
 import { dayChanged } from '../today/todaySlice';
 import { changeMealServings, restoreSlotContent, swapMeal, toggleMealEaten } from './mealThunks';
 import { selectPlannedMeal, selectWeekPlan } from './selectors';
@@ -68,6 +69,14 @@ describe('swapMeal', () => {
     const state = store.getState();
     expect(store.dispatch(swapMeal(breakfastKey, toastPortion))).toBeNull();
     expect(store.getState()).toBe(state);
+  });
+
+  test('keeps the type of the slot', () => {
+    const store = createWeekPlanStore([plan]);
+    const recipe = buildPlannedRecipe('Lasagne', 'dinner', 600);
+    store.dispatch(swapMeal(breakfastKey, { recipe, servings: 1 }));
+    const swappedPlan = selectWeekPlan(store.getState(), plan.id);
+    expect(getRecipe(swappedPlan, swappedPlan.meals[0])).toEqual({ ...recipe, type: 'breakfast' });
   });
 
   test('can be undone without losing a later shopping tick', () => {

@@ -12,6 +12,7 @@ import {
 import { findLastStartedPlan } from '../../domain/weekPlan/recentPlans';
 import {
   buildSchedule,
+  findFirstUnplannedDate,
   findImminentPlanEnd,
   proposeWeekStart,
 } from '../../domain/weekPlan/schedule';
@@ -51,6 +52,11 @@ export const selectTodayEatenMacros = createSelector([selectTodayPlanDay], day =
 
 export const selectNextPlanDay = (state: RootState) =>
   selectSchedule(state).find(day => day.date > selectToday(state));
+
+export const selectFirstUnplannedDate = createSelector(
+  [selectSchedule, selectToday],
+  findFirstUnplannedDate,
+);
 
 export const selectImminentPlanEnd = createSelector(
   [selectSchedule, selectToday],

@@ -2,6 +2,7 @@ import { buildMeal } from '../../../test/buildMeal';
 import { buildProfile } from '../../../test/buildProfile';
 import { buildWeekPlan, listMealNames, tickMeals } from '../../../test/buildWeekPlan';
 import { createWeekPlanStore } from '../../../test/createWeekPlanStore';
+import { getRecipe } from '../../domain/weekPlan/plannedMeals';
 import { DAY_INDEXES } from '../../domain/weekPlan/schedule';
 import { mealDeleted, mealsAdded } from '../meals/mealsSlice';
 import { selectCurrentTargets } from '../route/selectors';
@@ -16,7 +17,9 @@ import {
 } from './selectors';
 import { saveRepeatedWeekPlan, saveWeekPlan, updatePlannedRecipes } from './thunks';
 
-const editedMeal = buildMeal({ id: 'overnight-oats', name: 'Better oats' });
+const editedMeal = buildMeal({ id: 'overnight-oats', name: 'Better oats', type: 'snack' });
+
+const getFirstSlotType = plan => getRecipe(plan, plan.meals[0]).type;
 
 describe('saveWeekPlan', () => {
   test('leaves adherence as it was when a ticked week is replaced', () => {
@@ -67,6 +70,13 @@ describe('updatePlannedRecipes', () => {
     ]);
   });
 
+  test('keeps the type of the slot', () => {
+    const plan = buildWeekPlan();
+    const store = createWeekPlanStore([plan]);
+    store.dispatch(updatePlannedRecipes('overnight-oats', editedMeal));
+    expect(getFirstSlotType(selectWeekPlan(store.getState(), plan.id))).toBe('breakfast');
+  });
+
   test('leaves the state as it is for a meal that is not planned', () => {
     const store = createWeekPlanStore([buildWeekPlan()]);
     const state = store.getState();
@@ -112,6 +122,12 @@ describe('saveRepeatedWeekPlan', () => {
     const store = createWeekPlanStore([source]);
     const { id, kcal } = selectCurrentTargets(store.getState());
     expect(repeatSource(store)).toMatchObject({ targets: { id, kcal }, currency: 'EUR' });
+  });
+
+  test('keeps the type of a slot whose meal has another type', () => {
+    const store = createWeekPlanStore([source]);
+    store.dispatch(mealsAdded([editedMeal]));
+    expect(getFirstSlotType(repeatSource(store))).toBe('breakfast');
   });
 
   test('uses the latest version of an edited meal', () => {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '../constants/layout';
 import { formatNumber } from '../domain/common/formatNumber';
 import type { Macros } from '../domain/common/macros';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
@@ -22,11 +23,12 @@ interface MacroTilesProps {
 /** The protein, carbs and fat tiles of a `SummaryCard`. */
 export function MacroTiles({ targets, eaten }: MacroTilesProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row align="stretch" gap={6}>
+    <Row wrap={isTextLarge} align="stretch" gap={6}>
       {MACRO_FIELDS.map(({ key, label, color }) => (
-        <View key={key} style={styles.tile}>
-          <View accessible>
+        <View key={key} style={[styles.tile, isTextLarge && styles.fullWidthTile]}>
+          <View accessible style={isTextLarge && styles.singleLine}>
             <AppText variant="caption" color="summarySecondaryText">
               {label}
             </AppText>
@@ -52,13 +54,21 @@ export function MacroTiles({ targets, eaten }: MacroTilesProps) {
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     justifyContent: 'space-between',
     gap: SPACING.tiny,
     padding: SPACING.small,
     paddingBottom: 10,
     borderRadius: RADIUS.thumbnail,
     backgroundColor: colors.summaryTile,
+  },
+  fullWidthTile: { flexBasis: '100%' },
+  singleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
   amount: { lineHeight: 21 },
 }));

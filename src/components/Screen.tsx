@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BUTTON_HEIGHT, SPACING } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
+import { BarTextScope } from './AppText';
 
 const FOOTER_HEIGHT = BUTTON_HEIGHT + 2 * SPACING.betweenCards;
 /** Keeps a field's error or suggestions above the keyboard too. */
@@ -25,7 +26,7 @@ function ScreenFooter({ children }: { children: ReactNode }) {
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View style={[styles.footer, { paddingBottom: bottom + SPACING.betweenCards }]}>
-        {children}
+        <BarTextScope>{children}</BarTextScope>
       </View>
     </KeyboardStickyView>
   );
@@ -54,7 +55,11 @@ export function Screen({
   const contentStyle = useScreenContentStyle();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {!!header && <View style={styles.header}>{header}</View>}
+      {!!header && (
+        <View style={styles.header}>
+          <BarTextScope>{header}</BarTextScope>
+        </View>
+      )}
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollViewRef}

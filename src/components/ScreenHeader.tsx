@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SPACING } from '../constants/layout';
-import { AppText } from './AppText';
+import { AppText, BarTextScope } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 
@@ -15,21 +15,23 @@ interface TabHeaderProps {
 /** The large title of a tab. */
 export function TabHeader({ title, overline, trailing }: TabHeaderProps) {
   return (
-    <Row>
-      <Column fill align="flex-start">
-        {typeof overline === 'string' ? (
-          <AppText variant="small" color="secondaryText">
-            {overline}
+    <BarTextScope>
+      <Row>
+        <Column fill align="flex-start">
+          {typeof overline === 'string' ? (
+            <AppText variant="small" color="secondaryText">
+              {overline}
+            </AppText>
+          ) : (
+            overline
+          )}
+          <AppText role="heading" variant="title">
+            {title}
           </AppText>
-        ) : (
-          overline
-        )}
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-      </Column>
-      {trailing}
-    </Row>
+        </Column>
+        {trailing}
+      </Row>
+    </BarTextScope>
   );
 }
 

@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, BarTextScope } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
@@ -72,7 +72,7 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
           )}
           {!!footer && (
             <Row gap={10} style={styles.footer}>
-              {footer}
+              <BarTextScope>{footer}</BarTextScope>
             </Row>
           )}
         </Animated.View>

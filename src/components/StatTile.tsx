@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ImageName } from '../constants/images';
 import { SPACING } from '../constants/layout';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { AppText } from './AppText';
 import { Artwork } from './Artwork';
 import { Card } from './Card';
@@ -14,8 +15,9 @@ interface StatTileProps {
 
 /** A figure with its caption. Tiles share the width of a `<Row wrap align="stretch">`. */
 export function StatTile({ value, caption, image }: StatTileProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, isTextLarge && styles.fullWidth]}>
       {image && <Artwork name={image} size={32} />}
       <Column fill>
         <AppText variant={image ? 'button' : 'heading'}>{value}</AppText>
@@ -36,4 +38,5 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     padding: SPACING.betweenCards,
   },
+  fullWidth: { flexBasis: '100%' },
 });

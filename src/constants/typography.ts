@@ -34,3 +34,5 @@ export const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.6,
 };
+
+export const BAR_FONT_SCALE_LIMIT = 1.3;

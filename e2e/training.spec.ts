@@ -80,6 +80,13 @@ test.describe('logging sets', () => {
     await expect(getHeading(page, 'Romanian deadlift')).toBeVisible();
   });
 
+  test('an exercise is scrolled into view when it expands', async ({ page }) => {
+    await openTrain(page, 'training-week-6');
+    await page.getByRole('button', { name: /^Past sessions/ }).scrollIntoViewIfNeeded();
+    await pressButton(page, /^Romanian deadlift/);
+    await expect(getHeading(page, 'Romanian deadlift')).toBeInViewport();
+  });
+
   test('a tick starts a rest timer that ends by itself', async ({ page }) => {
     await openTrain(page);
     await getSetCheckbox(page, 'Squat set 1').click();

@@ -55,7 +55,8 @@ const trainScenes: Scene[] = [
     state: 'training-week-6',
     async arrange(page) {
       await pressButton(page, /^Hanging knee raise/);
-      await page.getByText('Rest 1:00 between sets.').scrollIntoViewIfNeeded();
+      // The tick waits until the scroll animation has ended.
+      await getSetCheckbox(page, 'Hanging knee raise set 1').click();
     },
   },
   { name: 'training-resumed', state: 'training-half-logged', now: TUESDAY },

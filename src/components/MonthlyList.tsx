@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { FlatList, View, type ListRenderItemInfo } from 'react-native';
-import { RADIUS, SPACING } from '../constants/layout';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import type { LocalDate } from '../domain/common/dates';
 import { formatDate } from '../domain/common/formatDate';
-import { createThemedStyles } from '../hooks/useTheme';
-import { Divider } from './Card';
+import { ListCardRow } from './ListCardRow';
 import { useScreenContentStyle } from './Screen';
 import { SectionHeader } from './SectionHeader';
 
@@ -19,7 +17,6 @@ interface MonthlyListProps<Item> {
 /** A virtualized list that draws each month's rows as one card under the month's name. */
 export function MonthlyList<Item extends { id: string }>(props: MonthlyListProps<Item>) {
   const { items, getDate, renderRow, emptyState } = props;
-  const styles = useStyles();
   const contentStyle = useScreenContentStyle();
   const getMonth = (item: Item | undefined) => item && getDate(item).slice(0, 'YYYY-MM'.length);
 
@@ -29,12 +26,9 @@ export function MonthlyList<Item extends { id: string }>(props: MonthlyListProps
     return (
       <>
         {isFirstOfMonth && <SectionHeader title={formatDate(getDate(item), 'monthYear')} />}
-        <View
-          style={[styles.row, isFirstOfMonth && styles.firstRow, isLastOfMonth && styles.lastRow]}
-        >
-          {!isFirstOfMonth && <Divider />}
+        <ListCardRow isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
           {renderRow(item, items[index + 1])}
-        </View>
+        </ListCardRow>
       </>
     );
   }
@@ -52,25 +46,6 @@ export function MonthlyList<Item extends { id: string }>(props: MonthlyListProps
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   content: { gap: 0 },
-  row: {
-    paddingHorizontal: SPACING.insideCard,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.cardBackground,
-  },
-  firstRow: {
-    marginTop: SPACING.small,
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: {
-    marginBottom: SPACING.screenMargin,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-}));
+});

@@ -15,7 +15,7 @@ export function GoalReachedCard() {
     <EmptyState
       images={['trophy', 'party-popper', 'sparkles']}
       tint="breakfastTint"
-      title={`You reached ${formatNumber(targetWeightKg, 1)} kg!`}
+      title={`You reached ${formatNumber(targetWeightKg, 1)}\u00A0kg!`}
       message="That’s your goal, earned one meal at a time. Hold it here, or aim for a new one."
     >
       <Row wrap>

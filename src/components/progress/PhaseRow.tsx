@@ -3,6 +3,7 @@ import { RADIUS } from '../../constants/layout';
 import type { LocalDate } from '../../domain/common/dates';
 import { describePhaseDates, describePhaseWeights } from '../../domain/route/describePhase';
 import type { Phase } from '../../domain/route/types';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -35,6 +36,8 @@ export function PhaseRow({ phase, isCurrent, today }: PhaseRowProps) {
   const colors = useColors();
   const { label, icon } = PHASE_APPEARANCE[phase.type];
   const isDone = phase.status === 'done';
+  const isTextLarge = useIsTextLarge();
+  const status = <PhaseStatus phase={phase} isCurrent={isCurrent} />;
   return (
     <Row accessible gap={10}>
       <View style={[styles.marker, !isDone && { backgroundColor: colors[phase.type] }]}>
@@ -51,8 +54,9 @@ export function PhaseRow({ phase, isCurrent, today }: PhaseRowProps) {
         <AppText variant="caption" color="secondaryText">
           {describePhaseDates(phase, today)}
         </AppText>
+        {isTextLarge && <Row>{status}</Row>}
       </Column>
-      <PhaseStatus phase={phase} isCurrent={isCurrent} />
+      {!isTextLarge && status}
     </Row>
   );
 }

@@ -91,7 +91,7 @@ function RouteDrawing({ phases, today, width }: RouteGraphProps & { width: numbe
         variant="caption"
         color="brand"
         align={labelLeft === 0 ? 'left' : 'center'}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={[styles.label, { left: labelLeft }]}
       >
         You are here

@@ -2,6 +2,7 @@ import { SPACING } from '../../constants/layout';
 import { formatKcal, formatNumber } from '../../domain/common/formatNumber';
 import type { TargetsChange } from '../../domain/targets/describeTargetsChange';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { targetChangesSeen } from '../../store/route/routeSlice';
 import { AppText } from '../AppText';
 import { ArtworkTile } from '../Artwork';
@@ -12,11 +13,12 @@ import { Column, Row } from '../Stack';
 
 export function TargetsChangeCard({ change }: { change: TargetsChange }) {
   const dispatch = useAppDispatch();
+  const isTextLarge = useIsTextLarge();
   const { previousKcal, kcal, reasonLines, macroChanges, advice } = change;
   return (
     <Card>
       <Row gap={SPACING.betweenCards}>
-        <ArtworkTile name="bullseye" size={52} />
+        {!isTextLarge && <ArtworkTile name="bullseye" size={52} />}
         <Column fill accessible aria-live="polite">
           <AppText variant="small" color="secondaryText">
             New daily targets

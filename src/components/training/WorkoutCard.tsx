@@ -10,6 +10,7 @@ import {
 import type { DayStatus } from '../../domain/training/schedule';
 import type { Session } from '../../domain/training/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { selectToday } from '../../store/today/todaySlice';
 import {
   selectCurrentSession,
@@ -61,8 +62,18 @@ export function WorkoutCard() {
   const status = useAppSelector(selectDayStatus);
   const session = useAppSelector(selectCurrentSession);
   const text = useWorkoutText(status, session);
+  const isTextLarge = useIsTextLarge();
   const actionLabel = ACTION_LABELS[status];
   const openTrain = () => navigation.navigate('Tabs', { screen: 'Train' });
+  const actionButton = actionLabel ? (
+    <Button
+      compact
+      variant="secondary"
+      label={actionLabel}
+      aria-label={`${actionLabel} ${text.title}`}
+      onPress={openTrain}
+    />
+  ) : undefined;
   return (
     <Card style={styles.card}>
       <ListRow
@@ -75,28 +86,19 @@ export function WorkoutCard() {
           />
         }
         onPress={actionLabel ? undefined : openTrain}
-        trailing={
-          actionLabel && (
-            <Button
-              compact
-              variant="secondary"
-              label={actionLabel}
-              aria-label={`${actionLabel} ${text.title}`}
-              onPress={openTrain}
-            />
-          )
-        }
+        trailing={isTextLarge ? undefined : actionButton}
       />
       {session && status === 'inProgress' && (
-        <Column style={styles.progress}>
+        <Column style={styles.footerRow}>
           <SetProgressBar session={session} />
         </Column>
       )}
+      {isTextLarge && actionButton && <Column style={styles.footerRow}>{actionButton}</Column>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.tiny },
-  progress: { paddingBottom: 10 },
+  footerRow: { paddingBottom: 10 },
 });

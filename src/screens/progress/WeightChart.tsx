@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Artwork } from '../../components/Artwork';
@@ -22,6 +22,17 @@ import { SelectionMarker, WeightPlot } from './WeightPlot';
 const CAPTION_HEIGHT = 24;
 const DATE_AXIS_HEIGHT = 16;
 
+function LegendEntry({ label, markerStyle }: { label: string; markerStyle: ViewStyle }) {
+  return (
+    <Row gap={6}>
+      <View style={markerStyle} />
+      <AppText variant="small" color="secondaryText">
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
 function ChartCaption({ series, point }: { series: WeightSeries; point?: WeightPoint }) {
   const styles = useStyles();
   if (point) {
@@ -40,15 +51,9 @@ function ChartCaption({ series, point }: { series: WeightSeries; point?: WeightP
     );
   }
   return (
-    <Row wrap gap={6}>
-      <View style={styles.legendDot} />
-      <AppText variant="small" color="secondaryText">
-        Weigh-in
-      </AppText>
-      <View style={styles.legendLine} />
-      <AppText variant="small" color="secondaryText">
-        7-day average
-      </AppText>
+    <Row wrap style={styles.legend}>
+      <LegendEntry label="Weigh-in" markerStyle={styles.legendDot} />
+      <LegendEntry label="7-day average" markerStyle={styles.legendLine} />
     </Row>
   );
 }
@@ -130,6 +135,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.thumbnail,
     backgroundColor: colors.screenBackground,
   },
+  legend: { rowGap: 0, columnGap: SPACING.insideCard },
   legendDot: {
     width: 6,
     height: 6,
@@ -139,7 +145,6 @@ const useStyles = createThemedStyles(colors => ({
   legendLine: {
     width: 14,
     height: 3,
-    marginLeft: SPACING.small,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.brand,
   },

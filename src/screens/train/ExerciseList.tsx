@@ -1,4 +1,5 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -50,14 +51,24 @@ interface ExerciseListProps {
   session: Session;
   /** Called after a set is ticked. `restSeconds` is 0 after the session's last set. */
   onRest: (restSeconds: number) => void;
+  /** Called with the offset of a newly expanded exercise in the parent view. */
+  onExpanded: (offsetY: number) => void;
 }
 
 /** One exercise is expanded at a time. Ticking its last set expands the next unfinished one. */
-export function ExerciseList({ session, onRest }: ExerciseListProps) {
+export function ExerciseList({ session, onRest, onExpanded }: ExerciseListProps) {
   const dispatch = useAppDispatch();
   const [expandedIndex, setExpandedIndex] = useState(() =>
     findUnfinishedExerciseIndex(session.exercises),
   );
+  const reportedIndexRef = useRef(expandedIndex);
+
+  function handleCardLayout({ nativeEvent }: LayoutChangeEvent) {
+    if (reportedIndexRef.current !== expandedIndex) {
+      reportedIndexRef.current = expandedIndex;
+      onExpanded(nativeEvent.layout.y);
+    }
+  }
 
   const handleEdit = useCallback(
     (edit: SetEdit) => {
@@ -86,13 +97,14 @@ export function ExerciseList({ session, onRest }: ExerciseListProps) {
   return (
     <>
       {expandedIndex > 0 && <ListCard>{rows.slice(0, expandedIndex)}</ListCard>}
-      <ExerciseCard
-        key={expandedIndex}
-        exercise={session.exercises[expandedIndex]!}
-        exerciseIndex={expandedIndex}
-        isDeload={session.isDeload}
-        onEdit={handleEdit}
-      />
+      <View key={expandedIndex} onLayout={handleCardLayout}>
+        <ExerciseCard
+          exercise={session.exercises[expandedIndex]!}
+          exerciseIndex={expandedIndex}
+          isDeload={session.isDeload}
+          onEdit={handleEdit}
+        />
+      </View>
       {expandedIndex < rows.length - 1 && <ListCard>{rows.slice(expandedIndex + 1)}</ListCard>}
     </>
   );

@@ -1,4 +1,4 @@
-import { AppText } from '../../components/AppText';
+import { AppText, BarTextScope } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Stack';
 import { SetProgressBar } from '../../components/training/SetProgressBar';
@@ -21,23 +21,25 @@ export function SessionBar({ session, restEndTime, onRest, onFinish }: SessionBa
   const styles = useStyles();
   const isComplete = countDoneSets(session.exercises) === countSets(session.exercises);
   return (
-    <Row gap={SPACING.betweenCards} style={styles.bar}>
-      {restEndTime === null ? (
-        <Column fill gap={SPACING.tiny}>
-          <AppText variant="smallLabel">{formatSetProgress(session)}</AppText>
-          <SetProgressBar session={session} />
-        </Column>
-      ) : (
-        <RestTimer endTime={restEndTime} onChange={onRest} />
-      )}
-      <Button
-        compact
-        variant={isComplete ? 'primary' : 'secondary'}
-        label="Finish"
-        aria-label="Finish session"
-        onPress={onFinish}
-      />
-    </Row>
+    <BarTextScope>
+      <Row gap={SPACING.betweenCards} style={styles.bar}>
+        {restEndTime === null ? (
+          <Column fill gap={SPACING.tiny}>
+            <AppText variant="smallLabel">{formatSetProgress(session)}</AppText>
+            <SetProgressBar session={session} />
+          </Column>
+        ) : (
+          <RestTimer endTime={restEndTime} onChange={onRest} />
+        )}
+        <Button
+          compact
+          variant={isComplete ? 'primary' : 'secondary'}
+          label="Finish"
+          aria-label="Finish session"
+          onPress={onFinish}
+        />
+      </Row>
+    </BarTextScope>
   );
 }
 

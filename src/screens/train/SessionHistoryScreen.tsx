@@ -36,7 +36,7 @@ const SessionRow = memo(function SessionRowContent({ log }: { log: SessionLog })
           </AppText>
         </Column>
       }
-      title={`${log.name} · week ${log.position.week}`}
+      title={`${log.name} · week\u00A0${log.position.week}`}
       subtitle={isSkipped ? 'Skipped' : `${log.isDeload ? 'Deload · ' : ''}${totals}`}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: log.id })}
     />

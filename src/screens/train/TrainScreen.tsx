@@ -1,7 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
+import { SPACING } from '../../constants/layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -28,6 +31,8 @@ export function TrainScreen() {
   const latestLog = useAppSelector(selectLatestLog);
   const [restEndTime, setRestEndTime] = useState<number | null>(null);
   const [finishedSessionId, setFinishedSessionId] = useState<string | null>(null);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isMotionReduced = useReducedMotion();
   const isLogging = status === 'due' || status === 'inProgress';
 
   const setRestSeconds = useCallback(
@@ -35,6 +40,10 @@ export function TrainScreen() {
       setRestEndTime(seconds > 0 ? clock.getNow().getTime() + seconds * 1000 : null),
     [clock],
   );
+
+  function scrollToExercise(offsetY: number) {
+    scrollViewRef.current?.scrollTo({ y: offsetY - SPACING.small, animated: !isMotionReduced });
+  }
 
   function finishSession() {
     haptics.play('success');
@@ -46,14 +55,14 @@ export function TrainScreen() {
   const contentKey = isLogging ? session?.name : status;
   return (
     <Column fill>
-      <Screen key={contentKey} header={<TrainHeader />}>
+      <Screen key={contentKey} header={<TrainHeader />} scrollViewRef={scrollViewRef}>
         {!session && <FinishedYear />}
         {session && !isLogging && <BetweenSessions nextSession={session} />}
         {session && isLogging && (
           <>
             <WeekCard title={session.name} week={session.position.week} />
             <SessionNotices session={session} />
-            <ExerciseList session={session} onRest={setRestSeconds} />
+            <ExerciseList session={session} onRest={setRestSeconds} onExpanded={scrollToExercise} />
           </>
         )}
         {status === 'due' && (

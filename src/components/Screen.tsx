@@ -95,7 +95,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   footer: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     paddingHorizontal: SPACING.screenMargin,
     paddingTop: SPACING.betweenCards,

@@ -71,7 +71,7 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
             <View style={styles.fill}>{children}</View>
           )}
           {!!footer && (
-            <Row gap={10} style={styles.footer}>
+            <Row gap={10} align="stretch" style={styles.footer}>
               <BarTextScope>{footer}</BarTextScope>
             </Row>
           )}

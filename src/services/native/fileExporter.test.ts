@@ -29,6 +29,14 @@ test('writeExport excludes the export directory from iCloud backup', async () =>
   });
 });
 
+test('writeExport deletes the earlier exports before it writes', async () => {
+  exists.mockResolvedValue(true);
+
+  await fileExporter.writeExport('backup.json', '{}');
+
+  expect(unlink.mock.invocationCallOrder[0]).toBeLessThan(writeFile.mock.invocationCallOrder[0]);
+});
+
 test('writeExport rejects when the write fails', async () => {
   writeFile.mockRejectedValue(new Error('ENOSPC'));
 

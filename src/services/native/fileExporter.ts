@@ -11,9 +11,17 @@ import { catchCancellation } from './catchCancellation';
 
 const EXPORT_DIRECTORY = `${DocumentDirectoryPath}/exports`;
 
+async function deleteExports(): Promise<void> {
+  if (await exists(EXPORT_DIRECTORY)) {
+    await unlink(EXPORT_DIRECTORY);
+  }
+}
+
 export const fileExporter: FileExporter = {
   async writeExport(fileName, text) {
     const path = `${EXPORT_DIRECTORY}/${fileName}`;
+    // The user cannot reach this directory, so earlier exports would only fill the phone.
+    await deleteExports();
     await mkdir(EXPORT_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
     await writeFile(path, text, 'utf8');
     return path;
@@ -39,9 +47,5 @@ export const fileExporter: FileExporter = {
     return 'saved';
   },
 
-  async deleteExports() {
-    if (await exists(EXPORT_DIRECTORY)) {
-      await unlink(EXPORT_DIRECTORY);
-    }
-  },
+  deleteExports,
 };

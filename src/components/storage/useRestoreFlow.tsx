@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { convertBackupToState, type Backup } from '../../storage/backup';
 import { summarizeData } from '../../storage/summarizeData';
 import { selectIsOnboarded } from '../../store/profile/profileSlice';
+import { activateRestoredReminders } from '../../store/reminders/thunks';
 import { pickBackup, restoreBackup, type PickResult } from '../../store/storage/backupThunks';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
@@ -54,6 +55,9 @@ export function useRestoreFlow() {
     await dispatch(restoreBackup(backup));
     closeSheet();
     showToast({ message: 'Backup restored' });
+    dispatch(activateRestoredReminders()).catch(() =>
+      showToast({ message: 'Backup restored, but your reminders could not be set.' }),
+    );
   }
 
   function renderSheet(result: PickResult) {

@@ -19,7 +19,7 @@ export function useRetryFlow(onFinished?: (status: 'opened' | 'empty') => void) 
   const isOnboarded = useAppSelector(selectIsOnboarded);
   const [result, setResult] = useState<RetryResult | null>(null);
 
-  const { run: start, isRunning } = useAsyncAction(async () => {
+  const { run: start } = useAsyncAction(async () => {
     setResult(null);
     const retryResult = await dispatch(retryRead());
     setResult(retryResult);
@@ -60,5 +60,5 @@ export function useRetryFlow(onFinished?: (status: 'opened' | 'empty') => void) 
     </ActionSheet>
   );
 
-  return { start, isRunning, sheet, failure: result?.status === 'failed' ? result.failure : null };
+  return { start, sheet, failure: result?.status === 'failed' ? result.failure : null };
 }

@@ -2,7 +2,7 @@ import { buildProfile } from '../../../test/buildProfile';
 import { createFakeServices } from '../../../test/fakeServices';
 import { createAppStore } from '../createAppStore';
 import { reminderChanged, selectReminders } from './remindersSlice';
-import { enableReminder, syncReminders } from './thunks';
+import { activateRestoredReminders, enableReminder, syncReminders } from './thunks';
 
 function createStore(profile = buildProfile()) {
   const services = createFakeServices();
@@ -36,6 +36,26 @@ describe('enableReminder', () => {
 
     expect(await store.dispatch(enableReminder('meal'))).toBe(false);
     expect(selectReminders(store.getState())).toEqual([]);
+  });
+});
+
+describe('activateRestoredReminders', () => {
+  test('requests permission and then schedules the enabled reminder', async () => {
+    const { store, notifier } = createStore();
+    store.dispatch(reminderChanged({ kind: 'meal', enabled: true }));
+
+    await store.dispatch(activateRestoredReminders());
+
+    expect(notifier.calls.slice(0, 2)).toEqual(['requestPermission', 'schedule meal']);
+  });
+
+  test('requests nothing when every reminder is disabled', async () => {
+    const { store, notifier } = createStore();
+    store.dispatch(reminderChanged({ kind: 'meal', enabled: false }));
+
+    await store.dispatch(activateRestoredReminders());
+
+    expect(notifier.calls).toEqual([]);
   });
 });
 

@@ -15,6 +15,16 @@ export function enableReminder(kind: ReminderKind): AppThunk<Promise<boolean>> {
   };
 }
 
+/** For reminders that a backup enabled, on a phone that may never have shown the prompt. */
+export function activateRestoredReminders(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { notifier }) => {
+    if (getState().reminders.some(reminder => reminder.enabled)) {
+      await notifier.requestPermission();
+      await dispatch(syncReminders());
+    }
+  };
+}
+
 /** Makes the system's schedules equal to the stored reminders. Idempotent; never prompts. */
 export function syncReminders(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { notifier }) => {

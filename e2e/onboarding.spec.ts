@@ -12,6 +12,13 @@ function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+/** Steps back from the goal, enters `weightKg` and returns to the goal. */
+async function correctWeight(page: Page, weightKg: string) {
+  await pressButton(page, 'Previous step');
+  await fillField(page, 'Weight', weightKg);
+  await pressButton(page, 'Continue');
+}
+
 test.beforeEach(({ page }) => openApp(page));
 
 test('acceptance 1: onboarding ends on Today with a bulk of 2,870 kcal and 130 g protein', async ({
@@ -83,6 +90,23 @@ test('a weight with a decimal comma is kept as typed when stepping back', async 
     )
     .toBeGreaterThan(0);
   await expect(getField(page, 'Weight')).toHaveValue('65,4');
+});
+
+test('the suggested goal follows a corrected weight', async ({ page }) => {
+  await advanceToStep(page, 'goal');
+
+  await correctWeight(page, '78');
+
+  await expect(getField(page, 'Goal weight')).toHaveValue('83');
+});
+
+test('a typed goal is kept when the weight is corrected', async ({ page }) => {
+  await advanceToStep(page, 'goal');
+  await fillField(page, 'Goal weight', '90');
+
+  await correctWeight(page, '78');
+
+  await expect(getField(page, 'Goal weight')).toHaveValue('90');
 });
 
 test('scrolling a ruler continues from the typed value', async ({ page }) => {

@@ -3,10 +3,10 @@ import { BUTTON_HEIGHT, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constan
 import type { Weekday } from '../../domain/common/dates';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
+import { FieldError } from '../Field';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
-import { FieldError } from '../Field';
 import { WEEKDAY_OPTIONS } from './profileOptions';
 import type { ProfileFormProps } from './useProfileForm';
 

@@ -19,6 +19,7 @@ export function OnboardingScreen() {
   const { haptics } = useServices();
   const form = useProfileForm(INITIAL_PROFILE_FORM);
   const [stepIndex, setStepIndex] = useState(WELCOME_STEP_INDEX);
+  const [suggestedGoal, setSuggestedGoal] = useState(INITIAL_PROFILE_FORM.goalWeightKg);
   const step = QUESTION_STEPS[stepIndex];
 
   function showStep(nextStepIndex: number) {
@@ -26,13 +27,22 @@ export function OnboardingScreen() {
     setStepIndex(nextStepIndex);
   }
 
+  /** Keeps a goal that the user has changed. */
+  function updateSuggestedGoal() {
+    if (form.values.goalWeightKg === suggestedGoal) {
+      const goalWeightKg = suggestGoal(form.values);
+      setSuggestedGoal(goalWeightKg);
+      form.updateValues({ goalWeightKg });
+    }
+  }
+
   function submitStep(fields: readonly ProfileField[]) {
     if (!form.validateFields(fields)) {
       haptics.play('warning');
       return;
     }
-    if (fields.includes('weightKg') && form.values.goalWeightKg === '') {
-      form.updateValues({ goalWeightKg: suggestGoal(form.values) });
+    if (fields.includes('weightKg')) {
+      updateSuggestedGoal();
     }
     showStep(stepIndex + 1);
   }

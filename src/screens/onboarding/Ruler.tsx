@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -58,6 +58,12 @@ export function Ruler({ minimum, maximum, targetValue, onChange }: RulerProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const needleValueRef = useRef(targetValue ?? minimum);
 
+  // Android truncates `snapToInterval` to whole pixels, and that error grows with each tick.
+  const tickOffsets = useMemo(
+    () => Array.from({ length: maximum - minimum + 1 }, (_, index) => index * TICK_SPACING),
+    [maximum, minimum],
+  );
+
   const scrollToValue = useCallback(
     (value: number) => {
       needleValueRef.current = value;
@@ -92,7 +98,7 @@ export function Ruler({ minimum, maximum, targetValue, onChange }: RulerProps) {
           testID="ruler"
           horizontal
           showsHorizontalScrollIndicator={false}
-          snapToInterval={TICK_SPACING}
+          snapToOffsets={tickOffsets}
           scrollEventThrottle={16}
           onContentSizeChange={() => scrollToValue(needleValueRef.current)}
           onScrollBeginDrag={Keyboard.dismiss}

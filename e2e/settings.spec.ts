@@ -19,6 +19,15 @@ test('a new activity shows its targets before saving and then applies on Today',
   await expect(page.getByText(/\/\s3,150\skcal/)).toBeVisible();
 });
 
+test('a new goal that changes only the route says so', async ({ page }) => {
+  await openEditProfile(page);
+  await fillField(page, 'Goal weight', '80');
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('dialog')).toContainText('Your daily targets stay the same.');
+});
+
 test('closing the review saves nothing', async ({ page }) => {
   await openEditProfile(page);
   await fillField(page, 'Goal weight', '80');

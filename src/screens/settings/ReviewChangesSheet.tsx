@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { RoutePreviewCards } from '../../components/profile/RoutePreviewCards';
 import { Sheet } from '../../components/Sheet';
 import type { RoutePreview } from '../../domain/profile/previewFirstRoute';
+import { haveSameMacros } from '../../domain/targets/recordTargets';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCurrentTargets } from '../../store/route/selectors';
 
@@ -14,6 +15,7 @@ interface ReviewChangesSheetProps {
 
 export function ReviewChangesSheet({ preview, onConfirm, onClose }: ReviewChangesSheetProps) {
   const currentTargets = useAppSelector(selectCurrentTargets);
+  const hasNewTargets = !haveSameMacros(preview.targets, currentTargets);
   const footer = (
     <>
       <Button fill variant="secondary" label="Keep editing" onPress={onClose} />
@@ -21,8 +23,16 @@ export function ReviewChangesSheet({ preview, onConfirm, onClose }: ReviewChange
     </>
   );
   return (
-    <Sheet title="Your new targets" onClose={onClose} footer={footer}>
-      <AppText color="secondaryText">They start today. Past weeks keep their own.</AppText>
+    <Sheet
+      title={hasNewTargets ? 'Your new targets' : 'Your new route'}
+      onClose={onClose}
+      footer={footer}
+    >
+      <AppText color="secondaryText">
+        {hasNewTargets
+          ? 'They start today. Past weeks keep their own.'
+          : 'Your daily targets stay the same.'}
+      </AppText>
       <RoutePreviewCards preview={preview} previousKcal={currentTargets.kcal} />
     </Sheet>
   );

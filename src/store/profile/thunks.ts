@@ -1,8 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import type { RoutePreview } from '../../domain/profile/previewFirstRoute';
 import type { ProfileAnswers } from '../../domain/profile/profileForm';
 import type { Profile } from '../../domain/profile/types';
+import { haveSameMacros } from '../../domain/targets/recordTargets';
 import type { AppThunk } from '../createAppStore';
 import { completeOnboarding, previewProfileUpdate } from '../route/thunks';
 import { selectProfile } from './profileSlice';
@@ -21,7 +21,7 @@ export function previewRouteChange(profile: Profile): AppThunk<RoutePreview | nu
     const current = previewProfileUpdate(state, selectProfile(state));
     const preview = previewProfileUpdate(state, profile);
     const isUnchanged =
-      preview.phases === current.phases && shallowEqual(preview.targets, current.targets);
+      preview.phases === current.phases && haveSameMacros(preview.targets, current.targets);
     return isUnchanged ? null : preview;
   };
 }

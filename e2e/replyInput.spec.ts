@@ -78,6 +78,20 @@ test('the rest of a truncated reply is joined to it', async ({ page }) => {
   await expect(page.getByText('$54.66')).toBeVisible();
 });
 
+test('Paste joins the rest to a truncated reply', async ({ page }) => {
+  await getReplyBox(page).fill(buildReply().slice(0, 5000));
+  await writeClipboard(page, buildReply().slice(4950));
+  await pressButton(page, 'Paste');
+  await expect(page.getByText('Joined the two parts')).toBeVisible();
+});
+
+test('replacing the reply can be undone', async ({ page }) => {
+  await getReplyBox(page).fill('Earlier text');
+  await pickReplyFile(page, buildReply());
+  await pressButton(page, 'Undo');
+  await expect(getReplyBox(page)).toHaveValue('Earlier text');
+});
+
 test('the fix request is not joined as the rest', async ({ page }) => {
   await validateReply(page, buildReply().slice(0, 5000));
   await pressButton(page, 'Copy a fix request');

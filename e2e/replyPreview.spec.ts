@@ -81,3 +81,29 @@ test('the first day can be changed', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Plan' })).toBeVisible();
   await expect(page.getByText('20 – 26 January').first()).toBeVisible();
 });
+
+test.describe('when the first day moves to Tuesday', () => {
+  const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+  async function startTomorrow(page: Page) {
+    await pressButton(page, /change the first day/);
+    await page.getByText('Tomorrow').click();
+    await pressButton(page, 'Done');
+  }
+
+  test('unnamed days move with it', async ({ page }) => {
+    await validateReply(page, LIGHT_FRIDAY_REPLY);
+    await startTomorrow(page);
+    await expect(page.getByText('Saturday is 19% under your target')).toBeVisible();
+  });
+
+  test('named days stay on their weekdays', async ({ page }) => {
+    const reply = buildReply(week => {
+      week.days[4]!.meals.pop();
+      week.days.forEach((day, index) => Object.assign(day, { day: WEEKDAYS[index] }));
+    });
+    await validateReply(page, reply);
+    await startTomorrow(page);
+    await expect(page.getByText('Friday is 19% under your target')).toBeVisible();
+  });
+});

@@ -39,6 +39,10 @@ describe('a meal without a recipe', () => {
     expect(resolveMeals([reference], { allMeals }).mealIds).toEqual(['newer']);
   });
 
+  test('takes a recipe from later in the reply if its name is otherwise unknown', () => {
+    expect(resolveMeals([reference, fullMeal]).newMeals).toMatchObject([{ steps: ['Mash.'] }]);
+  });
+
   test('is matched ignoring case and accents', () => {
     const allMeals = [buildStoredMeal('stored', { name: 'PUREE  Bowl' })];
     expect(resolveMeals([reference], { allMeals }).mealIds).toEqual(['stored']);

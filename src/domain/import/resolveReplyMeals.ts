@@ -32,8 +32,8 @@ function isSameKcal(first: Recipe, second: Recipe): boolean {
   return Math.round(first.kcal) === Math.round(second.kcal);
 }
 
-function groupByName(meals: readonly Meal[]): Map<string, Meal[]> {
-  const mealsByName = new Map<string, Meal[]>();
+function groupByName<Entry extends Recipe>(meals: readonly Entry[]): Map<string, Entry[]> {
+  const mealsByName = new Map<string, Entry[]>();
   for (const meal of meals) {
     const name = normalizeText(meal.name);
     mealsByName.set(name, [...(mealsByName.get(name) ?? []), meal]);
@@ -71,6 +71,7 @@ export function resolveReplyMeals(
 ): ResolvedReply {
   const selectedByName = groupByName(library.selectedMeals);
   const storedByName = groupByName(library.allMeals);
+  const definitionsByName = groupByName(replyDays.flatMap(day => day.meals).filter(hasRecipe));
   const earlierByName = new Map<string, Meal[]>();
   const newMeals: Meal[] = [];
   const notices = new Set<string>();
@@ -95,7 +96,9 @@ export function resolveReplyMeals(
     const knownMeal = hasRecipe(replyMeal)
       ? [...earlierMeals, ...storedMeals].find(meal => serializeContent(meal) === content)
       : findReferencedMeal(replyMeal, [earlierMeals, selectedMeals, storedMeals.slice(0, 1)]);
-    const meal = knownMeal ?? createMeal(replyMeal);
+    // Putting the days in order can move a meal's name ahead of its recipe.
+    const [laterDefinition] = hasRecipe(replyMeal) ? [] : (definitionsByName.get(name) ?? []);
+    const meal = knownMeal ?? createMeal(laterDefinition ?? replyMeal);
     // Only a meal that the reply defines takes precedence over the selection.
     if (hasRecipe(replyMeal) || !knownMeal) {
       earlierByName.set(name, [meal, ...earlierMeals]);

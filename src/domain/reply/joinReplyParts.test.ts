@@ -9,7 +9,7 @@ import {
   WEEK,
   writeWeek,
 } from '../../../test/replyFixtures';
-import { joinReplyParts } from './joinReplyParts';
+import { joinReplyParts, mergePastedReply } from './joinReplyParts';
 
 function splitAfter(json, marker) {
   const index = json.indexOf(marker) + marker.length;
@@ -69,6 +69,28 @@ describe('joining', () => {
   test('finds an overlap that is indented differently', () => {
     const overlappingRest = INDENTED_JSON.slice(INDENTED_JSON.indexOf('"shopping"'));
     expect(readWeek(joinReplyParts(first, overlappingRest))).toEqual(WEEK);
+  });
+
+  test.each([
+    ['word', 'Weeknight bee', 'bee'],
+    ['key', '"ai', 'ai'],
+    ['number', '"grams":10', '10'],
+    ['value', '"price":2.6},', '6},'],
+  ])('finds a short overlap that starts the last %s again', (_, marker, overlap) => {
+    const [head, tail] = splitAfter(COMPACT_JSON, marker);
+    expect(readWeek(joinReplyParts(head, overlap + tail))).toEqual(WEEK);
+  });
+
+  test('continues a long step whose rest reads as prose', () => {
+    const json = writeWeek({
+      prep: [{ text: `Cook and ${'stir and wait '.repeat(30)}.`, minutes: 5 }],
+    });
+    expect(readWeek(joinReplyParts(...splitAfter(json, 'Cook and ')))).toEqual(JSON.parse(json));
+  });
+
+  test('finds a restart of a wrapped week on the next line', () => {
+    const json = JSON.stringify({ mealPlan: WEEK });
+    expect(readWeek(`${splitAfter(json, '"price":2.6},')[0]}\n${json}`)).toEqual(WEEK);
   });
 
   test('does not take a repeated day for an overlap', () => {
@@ -132,5 +154,22 @@ describe('joining', () => {
   test('reports a placeholder in the second part', () => {
     const reply = joinReplyParts(first, replaceFirst(rest, '],"prep"', ',...],"prep"'));
     expect(readErrors(reply)).toMatchObject([{ code: 'placeholder' }]);
+  });
+});
+
+describe('pasted text', () => {
+  const [first, rest] = splitAfter(COMPACT_JSON, '"price":2.6},');
+  const options = { currency: 'USD', weekStart: WEEK.weekStart };
+
+  test('is joined to the reply that it completes', () => {
+    expect(readWeek(mergePastedReply(first, rest, options))).toEqual(WEEK);
+  });
+
+  test.each([
+    ['a cut-off reply, if it is a whole week', first, COMPACT_JSON],
+    ['a cut-off reply, if it does not complete it', first, 'Sorry.'],
+    ['a complete reply', COMPACT_JSON, 'Sorry.'],
+  ])('replaces %s', (_, current, pasted) => {
+    expect(mergePastedReply(current, pasted, options)).toBe(pasted);
   });
 });

@@ -15,6 +15,7 @@ const MESSAGES = {
   steps: 'Steps written as one text were split up.',
   aisle: 'Items without an aisle are listed under Other.',
   currency: 'The reply names another currency. Its prices were not converted.',
+  totalLine: 'The reply’s own shopping total was left out, since Helpings adds it up.',
   noShopping: 'The reply’s shopping list is empty.',
   noPrep: 'The reply has no prep steps.',
 } as const;

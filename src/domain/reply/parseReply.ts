@@ -10,11 +10,13 @@ import type { ScanFailure } from './syntax/scanFailure';
 import {
   describeAbsentWeek,
   describeScanFailure,
+  SCAN_ERRORS,
   TOO_LONG_ERROR,
   TOO_MANY_ENTRIES_ERROR,
   UNFINISHED_REASONING_ERROR,
 } from './textErrors';
 import type { ReplyError, ReplyOptions, ReplyResult } from './types';
+import { shortenText } from './validate/summarizeIssue';
 import { validateWeek } from './validate/validateWeek';
 
 function createRefusal(error: ReplyError): ReplyResult {
@@ -22,6 +24,9 @@ function createRefusal(error: ReplyError): ReplyResult {
 }
 
 function readWeek(record: WeekRecord, options: ReplyOptions, textNotices: NoticeList): ReplyResult {
+  if (record.omissionNote) {
+    return createRefusal({ ...SCAN_ERRORS.placeholder, excerpt: shortenText(record.omissionNote) });
+  }
   const notices = new NoticeList();
   const draft = normalizeWeek(record, options, notices);
   if (!draft) {
@@ -29,7 +34,11 @@ function readWeek(record: WeekRecord, options: ReplyOptions, textNotices: Notice
   }
   const result = validateWeek(draft, options.currency);
   return result.ok
-    ? { ...result, notices: [...textNotices.toArray(), ...notices.toArray()] }
+    ? {
+        ...result,
+        hasNamedWeekdays: draft.hasNamedWeekdays,
+        notices: [...textNotices.toArray(), ...notices.toArray()],
+      }
     : result;
 }
 

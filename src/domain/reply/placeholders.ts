@@ -19,22 +19,47 @@ const OMISSION = new RegExp(
 
 /** Wording that means an omission only where no entry follows it. */
 const REFERENCE =
-  /\b(?:same|repeat|similar|identical|likewise|ditto|unchanged|continue|remaining|as (?:above|before|needed))|\b(?:add|added|items|list|etc|more|others|rest(?! day))\b/i;
+  /\b(?:same|repeat|similar|identical|likewise|ditto|unchanged|continue|remaining|as (?:above|before|needed))|\b(?:etc|more|others|rest(?! day))\b/i;
+/** As `REFERENCE`, but on an entry's own line it describes that entry, as `add honey` does. */
+const LIST_WORDING = /\b(?:add|added|items|list)\b/i;
+const CLOSING_REMARK = /^\W*(?:end|(?:sub)?total)\b/i;
 
 const PLACEHOLDER_VALUE = new RegExp(
-  String.raw`^[(\[<]?(?:\.\.\.|…|` +
-    String.raw`(?:(?:the )?same(?: \w+)? as|identical to|see(?: \w+)?|repeat(?: of)?|copy of) (?:on |for )?${EARLIER}|` +
-    String.raw`(?:as ${EARLIER}|same|repeat|ditto|etc|tbd|todo|and so on|omitted(?: for brevity)?|unchanged)\W*$|` +
-    String.raw`(?:and |add )?(?:\d+ )?(?:remaining|rest of the|other|more|additional) (?:items|days|meals|steps)(?: here| omitted| as needed)?\W*$)`,
+  String.raw`^[(\[<]?(?:${[
+    String.raw`\.\.\.|…`,
+    String.raw`(?:(?:the )?same(?: \w+)? as|identical to|copy of) (?:on |for )?${EARLIER}`,
+    String.raw`(?:see(?: \w+)? (?:on |for )?${EARLIER}|repeat (?:of )?(?:above|yesterday|${DAY}))\S*(?: \S+){0,2}$`,
+    String.raw`(?:as ${EARLIER}|same|repeat|ditto|etc|tbd|todo|and so on|omitted|truncated|unchanged|continue similarly)\W*$`,
+    String.raw`(?:and |add )?(?:\d+ )?(?:remaining|rest of(?: the)?|other|more|additional) (?:prep |shopping )?(?:items|days|meals|steps|prep|list)(?: here| omitted| as needed)?\W*$`,
+  ].join('|')})`,
   'i',
 );
+const OMISSION_NOTE = /for brevity|(?:list|items) (?:is |was |are |were )?(?:truncated|omitted)/i;
 
-/** Tests a comment or stray text. `isLastInList` is true if a closing bracket follows it. */
-export function isPlaceholderRemark(remark: string, isLastInList: boolean): boolean {
-  return OMISSION.test(remark) || (isLastInList && REFERENCE.test(remark));
+/** Tests text that stands where an entry should be. */
+export function isPlaceholderRemark(remark: string): boolean {
+  return (
+    OMISSION.test(remark) ||
+    REFERENCE.test(remark) ||
+    (LIST_WORDING.test(remark) && !CLOSING_REMARK.test(remark))
+  );
+}
+
+export type CommentPosition = 'annotation' | 'besideLastEntry' | 'afterLastEntry';
+
+export function isPlaceholderComment(comment: string, position: CommentPosition): boolean {
+  if (position === 'afterLastEntry') {
+    return isPlaceholderRemark(comment);
+  }
+  return OMISSION.test(comment) || (position === 'besideLastEntry' && REFERENCE.test(comment));
 }
 
 /** Tests a string value. The pattern is narrow, since `Add the remaining ingredients` is a step. */
 export function isPlaceholderValue(value: string): boolean {
-  return PLACEHOLDER_VALUE.test(value);
+  return PLACEHOLDER_VALUE.test(value) || value.includes('for brevity');
+}
+
+/** Tests the value of an extra key, such as `"note": "List truncated for brevity"`. */
+export function isOmissionNote(value: unknown): value is string {
+  return typeof value === 'string' && OMISSION_NOTE.test(value);
 }

@@ -1,4 +1,5 @@
 import { formatNumber } from '../common/formatNumber';
+import { removeReasoning } from './extract/removeAsides';
 import { FIX_REQUEST_OPENING } from './fixRequestText';
 import { MAXIMUM_ENTRY_COUNT, MAXIMUM_NESTING_DEPTH, MAXIMUM_REPLY_LENGTH } from './limits';
 import { REPLY_SCHEMA_TEXT } from './schemaText';
@@ -8,6 +9,9 @@ import type { ReplyError } from './types';
 const EXCERPT_LENGTH = 60;
 const EXCERPT_LEAD_LENGTH = 15;
 const PROMPT_WORDING = /plan one week of meals for me|reply with json only/i;
+
+const FIGURE_IN_LIST = /(?:kcal|price|minutes)["”'’]: ?\d/;
+const DOCUMENT_END = /\]\s*\}/;
 
 export const PLACEHOLDER_RULE = 'every entry must be written out in full';
 
@@ -39,6 +43,12 @@ const NO_JSON_ERROR: ReplyError = {
   code: 'no_json',
   summary: 'There’s no meal plan here that Helpings can read',
   message: 'the reply must contain the week as JSON',
+};
+
+const MISSING_START_ERROR: ReplyError = {
+  code: 'truncated',
+  summary: 'The start of the reply is missing',
+  message: 'the JSON must be copied from its first line',
 };
 
 export const SCAN_ERRORS: Record<ScanFailureKind, ReplyError> = {
@@ -92,5 +102,11 @@ export function describeAbsentWeek(text: string, hasTemplate: boolean): ReplyErr
   const hasAnswer = /\w/.test(textAfterPrompt);
   const isOwnMessage =
     hasTemplate || PROMPT_WORDING.test(text) || text.trimStart().startsWith(FIX_REQUEST_OPENING);
-  return isOwnMessage && !hasAnswer ? PROMPT_PASTED_ERROR : NO_JSON_ERROR;
+  if (isOwnMessage) {
+    return hasAnswer ? NO_JSON_ERROR : PROMPT_PASTED_ERROR;
+  }
+  const answer = removeReasoning(text) ?? '';
+  return FIGURE_IN_LIST.test(answer) && DOCUMENT_END.test(answer)
+    ? MISSING_START_ERROR
+    : NO_JSON_ERROR;
 }

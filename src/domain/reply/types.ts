@@ -38,8 +38,15 @@ export interface ReplyError {
   excerpt?: string;
 }
 
-export type ReplyResult =
-  { ok: true; week: ImportedWeek; notices: ReplyNotice[] } | { ok: false; errors: ReplyError[] };
+export interface AcceptedReply {
+  ok: true;
+  week: ImportedWeek;
+  /** True if the days were put in order by their weekday names. */
+  hasNamedWeekdays: boolean;
+  notices: ReplyNotice[];
+}
+
+export type ReplyResult = AcceptedReply | { ok: false; errors: ReplyError[] };
 
 export interface ReplyOptions {
   /** ISO 4217 code. It sets the price limit and the accepted currency signs. */

@@ -1,4 +1,4 @@
-import { chooseWeekStart } from './weekStart';
+import { alignDaysToWeekdays, chooseWeekStart } from './weekStart';
 
 const TODAY = '2027-01-11';
 const WIZARD_DATE = '2027-01-18';
@@ -19,3 +19,14 @@ test('an unused reply date gets a notice', () => {
 test('the requested date gets no notice', () => {
   expect(chooseWeekStart(WIZARD_DATE, WIZARD_DATE, TODAY).notice).toBeUndefined();
 });
+
+test.each([
+  ['2027-01-13', 'Wed Thu Fri Sat Sun Mon Tue'],
+  ['2027-01-10', 'Sun Mon Tue Wed Thu Fri Sat'],
+])(
+  'days written from a Monday keep their weekdays in a week from %s',
+  (weekStart, expectedDays) => {
+    const days = 'Mon Tue Wed Thu Fri Sat Sun'.split(' ');
+    expect(alignDaysToWeekdays(days, TODAY, weekStart).join(' ')).toBe(expectedDays);
+  },
+);

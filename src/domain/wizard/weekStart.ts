@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import { addDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '../common/dates';
 import { formatDate } from '../common/formatDate';
 
 const MAXIMUM_DAYS_AHEAD = 28;
@@ -27,4 +27,14 @@ export function chooseWeekStart(
     weekStart: wizardDate,
     notice: `The reply starts on ${formatDate(replyDate, 'dayMonthYear')}, which is too far from today, so your date is used.`,
   };
+}
+
+/** Reorders `days`, which begin on `writtenStart`, so that each keeps its weekday from `weekStart`. */
+export function alignDaysToWeekdays<Day>(
+  days: readonly Day[],
+  writtenStart: LocalDate,
+  weekStart: LocalDate,
+): Day[] {
+  const offset = (getWeekday(weekStart) - getWeekday(writtenStart) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return [...days.slice(offset), ...days.slice(0, offset)];
 }

@@ -58,7 +58,9 @@ export const selectPrompt = createSelector(
     }),
 );
 
-export const selectReplyResult = createSelector(
-  [selectReplyText, (state: RootState) => selectProfile(state).currency, selectWizardWeekStart],
-  (replyText, currency, weekStart) => parseReply(replyText, { currency, weekStart }),
+export const selectReplyOptions = createSelector(
+  [(state: RootState) => selectProfile(state).currency, selectWizardWeekStart],
+  (currency, weekStart) => ({ currency, weekStart }),
 );
+
+export const selectReplyResult = createSelector([selectReplyText, selectReplyOptions], parseReply);

@@ -9,8 +9,10 @@ function replaceIfPresent(text: string, { marker, pattern, replacement }: Replac
   return text.includes(marker) ? text.replace(pattern, replacement) : text;
 }
 
-const UNUSUAL_CHARACTER = /[\r\u00a0\u00ad\u2000-\u200f\u2028-\u202f\u2060-\u2069\ufeff]/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const UNUSUAL_CHARACTER =
+  /[\r\u00a0\u00ad\u180e\u2000-\u200f\u2028-\u202f\u205f-\u2069\ufeff\ufffc]/;
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
 /** Joiners are part of emoji and of several scripts, but never follow ASCII or a quotation mark. */
 const STRAY_JOINERS = /(^|[\s!-~“”‘’])[\u200c\u200d]+/g;
 
@@ -22,7 +24,7 @@ function normalizeCharacters(text: string): string {
     .replace(/\r\n?/g, '\n')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(STRAY_JOINERS, '$1')
-    .replace(/[\u00a0\u2000-\u200a\u2028\u2029\u202f]/g, ' ');
+    .replace(/[\u00a0\u2000-\u200a\u2028\u2029\u202f\u205f]/g, ' ');
 }
 
 /** Decodes a reply that was saved as a JSON string, in which every quotation mark is escaped. */
@@ -37,6 +39,9 @@ const MARKUP: Replacement[] = [
   { marker: '&#', pattern: /&#(?:39|x27);/g, replacement: "'" },
   { marker: '&', pattern: /&(?:nbsp|#x20);/g, replacement: ' ' },
   { marker: '&amp;', pattern: /&amp;/g, replacement: '&' },
+  // Full-width punctuation is replaced only between tokens, since it is ordinary in Japanese text.
+  { marker: '"：', pattern: /("\w+")：/g, replacement: '$1:' },
+  { marker: '，', pattern: /，(?=\s{0,40}(?:"\w+":|\{\s{0,40}"))/g, replacement: ',' },
   // Markdown that escapes brackets also doubles the backslash of a JSON escape.
   { marker: '\\[', pattern: /\\(\\["nu])/g, replacement: '$1' },
   { marker: '\\', pattern: /(\\\\)|\\([[\]{}()<>_*#~|.!+&$\n-])/g, replacement: '$1$2' },

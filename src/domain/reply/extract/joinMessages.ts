@@ -11,7 +11,10 @@ const JOIN_MARGIN = 80;
 
 /** An overlap that cannot be a coincidence: it starts a token, or is at least a long word. */
 const CERTAIN_OVERLAP = /^(?:[{["“'‘,]\W*\w|\w+["”]|[a-z]{5}|.{8})/i;
-const PUNCTUATION_OVERLAP = /^[{}[\],:"“'‘]{1,7}$/;
+/** A short overlap with JSON's punctuation in it, which counts only if the parts need it. */
+const PUNCTUATION_OVERLAP = /^(?=.*[{}[\],:"“'‘]).{1,7}$/;
+/** The word or number in which a message stops, if it is too long to recur by chance. */
+const PARTIAL_WORD = /[^\w.]([a-z]{3,4}|\d{2,})$|"([a-z]{2})$/i;
 
 /** Marks a continuation when text follows at once. On its own it is a placeholder. */
 const LEADING_ELLIPSIS = /^(?:\.\.\.|…)(?=[^\s\]},])/;
@@ -47,16 +50,18 @@ function findTailIndex(text: string, cutIndex: number): number {
 /** Lists the ways to attach `tail` to `head`, most probable first. */
 function listJoins(head: string, tail: string, isInString: boolean): Join[] {
   const overlaps = findOverlaps(head, tail, MAXIMUM_OVERLAP_COUNT);
-  const listOverlapJoins = (pattern: RegExp) =>
+  const partialWord = PARTIAL_WORD.exec(head.slice(-JOIN_MARGIN))?.slice(1).join('');
+  const isCertain = (overlap: string) => CERTAIN_OVERLAP.test(overlap) || overlap === partialWord;
+  const listOverlapJoins = (isAccepted: (overlap: string) => boolean) =>
     overlaps
-      .filter(overlap => pattern.test(overlap.replace(/\s+/g, '')))
+      .filter(overlap => isAccepted(overlap.replace(/\s+/g, '')))
       .map(overlap => ({ head: head.trimEnd(), repeatedLength: overlap.length }));
   // Outside a string the line break is tried first, as it may end a comment.
   const heads = isInString ? [head] : [`${head}\n`, head];
   return [
-    ...listOverlapJoins(CERTAIN_OVERLAP),
+    ...listOverlapJoins(isCertain),
     ...heads.map(variant => ({ head: variant, repeatedLength: 0 })),
-    ...listOverlapJoins(PUNCTUATION_OVERLAP),
+    ...listOverlapJoins(overlap => !isCertain(overlap) && PUNCTUATION_OVERLAP.test(overlap)),
   ];
 }
 

@@ -3,7 +3,7 @@ import { MAXIMUM_NESTING_DEPTH } from '../limits';
 import type { NoticeList } from '../notices';
 import { ScanFailure } from '../syntax/scanFailure';
 import { findCandidates, getEndIndex, rejectEarlyClose, type Candidate } from './findCandidates';
-import { findWeekRecord, pickSections, type WeekRecord } from './findWeekRecord';
+import { findWeekRecord, isWeekSummary, pickSections, type WeekRecord } from './findWeekRecord';
 
 export type WeekSelection =
   | { kind: 'complete'; week: WeekRecord; needsRepair: boolean; weekCount: number }
@@ -17,6 +17,7 @@ const MAXIMUM_TEMPLATE_LENGTH = 1500;
 const TEMPLATE_VALUE = /YYYY-MM-DD|breakfast['"]? ?\| ?['"]?lunch|: ?["“']?string\b(?! \w)/;
 const WEEK_KEY = /(?:week.?start|days|shopping|prep)["”'’]? ?:/i;
 const MEALS_KEY = /meals["”'’]? ?:/i;
+const FIGURE = /(?:kcal|calories|price)["”'’]? ?: ?\D{0,2}\d/i;
 /** The scanner starts at a key, so it would miss brackets that contain none. */
 const DEEP_NESTING = new RegExp(`[[{]{${MAXIMUM_NESTING_DEPTH + 1}}`);
 const EMPTY_FENCE_AT_END = /```json\s{0,9}$/i;
@@ -39,7 +40,10 @@ function isFailedWeek(
   if (failure.kind === 'interrupted' || failure.kind === 'too_deep') {
     return true;
   }
-  return (hasWeekKey && previous.kind === 'absent') || MEALS_KEY.test(text.slice(startIndex));
+  const remainingText = text.slice(startIndex);
+  const hasWeekShape = hasWeekKey || MEALS_KEY.test(remainingText);
+  // After a complete week, an outline such as `{"days": [...]}` only describes it.
+  return hasWeekShape && (previous.kind === 'absent' || FIGURE.test(remainingText));
 }
 
 /** Tests whether `later` holds only the last days of a week that `earlier` began. */
@@ -91,6 +95,9 @@ function applyCandidate(
       : previous;
   }
   const week = findWeekRecord(outcome.value);
+  if (week && previous.kind !== 'absent' && isWeekSummary(week)) {
+    return previous;
+  }
   const sections = week ?? pickSections(outcome.value);
   const isWeek = week !== null || sections.weekStart !== undefined;
   const checkedOutcome = isWeek ? rejectEarlyClose(text, outcome) : outcome;

@@ -33,6 +33,12 @@ describe('text around the week', () => {
     ['a reasoning block after it', `${COMPACT_JSON}<thinking>${OTHER_JSON}</thinking>`],
     ['an example object after it', `${COMPACT_JSON}\nTo swap, send {"name": "Toast"}.`],
     ['an abbreviated example after it', `${COMPACT_JSON}\nIt has the form {"days": [...]}.`],
+    ['an outline of a day after it', `${COMPACT_JSON}\nEach day is {"meals": [...]}.`],
+    ['daily totals after it', `${COMPACT_JSON}\nCheck: {"days":[{"day":1,"kcal":2870}]}`],
+    [
+      'a JSON Schema after it',
+      `${COMPACT_JSON}\n{"properties":{"days":{"type":"array"},"shopping":{}}}`,
+    ],
     ['a block quotation', INDENTED_JSON.replace(/^/gm, '> ')],
     ['a JSON string around it', JSON.stringify({ content: addFence(INDENTED_JSON) })],
   ])('%s is ignored without a notice', (_, reply) => {
@@ -95,6 +101,7 @@ describe('text without a week', () => {
     ['unrelated JSON', '{"error":"rate limit"}', 'no_json'],
     ['a draft that is only in reasoning', `<think>${COMPACT_JSON}</think>Sorry.`, 'no_json'],
     ['the prompt and a question', `${PROMPT}\n\nDo you have any allergies?`, 'no_json'],
+    ['only the last part of a reply', COMPACT_JSON.slice(-700), 'truncated'],
     ['the prompt', PROMPT, 'prompt_pasted'],
     ['the start of the prompt', PROMPT.slice(0, 40), 'prompt_pasted'],
     ['reasoning that never ends', `<think>${COMPACT_JSON}`, 'truncated'],

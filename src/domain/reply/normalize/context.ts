@@ -34,7 +34,7 @@ export function findPlaceholder(value: unknown, requiredField?: FieldName): Unre
     return null;
   }
   const remarks = isRecord(value) ? Object.entries(value).flat().reverse() : [value];
-  const remark = remarks.find(text => typeof text === 'string' && isPlaceholderRemark(text, true));
+  const remark = remarks.find(text => typeof text === 'string' && isPlaceholderRemark(text));
   return remark === undefined ? null : createPlaceholder(remark);
 }
 

@@ -1,4 +1,11 @@
-import { getField, isRecord, normalizeKey, type FieldName, type JsonRecord } from '../records';
+import {
+  getField,
+  isContainer,
+  isRecord,
+  normalizeKey,
+  type FieldName,
+  type JsonRecord,
+} from '../records';
 
 const SUMMARY_KEY = /total|cost|estimate|budget|count$|note|^tips?$|currency|^store(?:name)?$/;
 const LIST_KEY = /^(?:items|products|list|aisles|sections|categories|steps|tasks)$/;
@@ -7,10 +14,6 @@ export interface GroupedEntry {
   value: unknown;
   /** The name of the innermost named group, such as an aisle. */
   groupName: unknown;
-}
-
-function isContainer(value: unknown): boolean {
-  return typeof value === 'object' && value !== null;
 }
 
 function holdsRecords(value: unknown): value is unknown[] {

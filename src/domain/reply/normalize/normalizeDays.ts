@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK, type LocalDate } from '../../common/dates';
 import { getField, isRecord, type JsonRecord } from '../records';
 import { findPlaceholder, mapEntries, UnreadableValue, type NormalizeContext } from './context';
 import { normalizeMeal } from './normalizeMeal';
-import { orderDays, type LabelledDay } from './orderDays';
+import { hasConsecutiveNumbers, orderDays, type LabelledDay } from './orderDays';
 import { parseMealType } from './parseMealType';
 
 const SUMMARY_KEY = /total|average|summary|note|target/i;
@@ -52,9 +52,7 @@ function labelDay(day: unknown, weekStart: LocalDate): LabelledDay {
   }
   const [firstKey = '', ...otherKeys] = Object.keys(day);
   if (otherKeys.length > 0) {
-    // In a list, a bare number may count weekdays from Sunday or Monday, so it sets no order.
-    const label = getField(day, 'date') ?? getField(day, 'day');
-    return { label: typeof label === 'string' && /\D/.test(label) ? label : undefined, day };
+    return { label: getField(day, 'date') ?? getField(day, 'day'), day };
   }
   const keyedDay = { label: firstKey, day: day[firstKey] };
   return firstKey !== 'meals' && orderDays([keyedDay], weekStart)
@@ -74,20 +72,24 @@ export function normalizeDays(
   value: unknown,
   weekStart: LocalDate,
   context: NormalizeContext,
-): unknown {
+): { days: unknown; hasNamedWeekdays: boolean } {
   if (!Array.isArray(value) && !isRecord(value)) {
-    return findPlaceholder(value) ?? value;
+    return { days: findPlaceholder(value) ?? value, hasNamedWeekdays: false };
   }
   const writtenDays = listLabelledDays(value, weekStart);
   // With another count the order is irrelevant, because the schema refuses the week.
-  const orderedDays =
-    writtenDays.length === DAYS_PER_WEEK ? orderDays(writtenDays, weekStart) : writtenDays;
-  if (!orderedDays && isRecord(value)) {
+  const needsOrder = writtenDays.length === DAYS_PER_WEEK && !hasConsecutiveNumbers(writtenDays);
+  const order = needsOrder ? orderDays(writtenDays, weekStart) : null;
+  if (needsOrder && !order && isRecord(value)) {
     const labels = Object.keys(value).join(', ');
-    return new UnreadableValue(labels, 'must be a list of 7 different days in order');
+    const days = new UnreadableValue(labels, 'must be a list of 7 different days in order');
+    return { days, hasNamedWeekdays: false };
   }
-  if (orderedDays?.some((day, index) => day !== writtenDays[index])) {
+  if (order?.days.some((day, index) => day !== writtenDays[index])) {
     context.notices.add('dayOrder');
   }
-  return mapEntries(orderedDays ?? writtenDays, context, ({ day }) => normalizeDay(day, context));
+  return {
+    days: mapEntries(order?.days ?? writtenDays, context, ({ day }) => normalizeDay(day, context)),
+    hasNamedWeekdays: order?.isByWeekday ?? false,
+  };
 }

@@ -29,13 +29,21 @@ function normalizeMealType(value: unknown, context: NormalizeContext): unknown {
   return type ?? value;
 }
 
-/** An amount under another key counts only with a unit, since `2` could be two eggs. */
+/**
+ * An amount under another key counts only with a unit, since `2` could be two eggs. A unit
+ * without such an amount belongs to `grams`.
+ */
 function getGrams(ingredient: JsonRecord): unknown {
   const grams = getField(ingredient, 'grams');
-  if (grams !== undefined) {
+  // Looking up a synonym is slow, and an ingredient in the schema's shape has none.
+  if (grams !== undefined && ingredient.unit === undefined) {
     return grams;
   }
   const [amount, unit] = [getField(ingredient, 'qty'), getField(ingredient, 'unit')];
+  if (grams !== undefined) {
+    const hasOtherUnit = amount === undefined && typeof unit === 'string' && !/^g?$/.test(unit);
+    return hasOtherUnit && typeof grams === 'number' ? `${grams} ${unit}` : grams;
+  }
   if (typeof amount === 'string' && /[a-z]/i.test(amount)) {
     return amount;
   }
@@ -47,11 +55,13 @@ function normalizeIngredient(value: unknown, context: NormalizeContext): unknown
   if (!isRecord(value)) {
     return normalizeString(value);
   }
-  return {
-    name: normalizeName(getField(value, 'name')),
-    grams: normalizeNumber(getGrams(value), GRAMS_FIELD, context),
-    aisle: normalizeAisle(getField(value, 'aisle'), context),
-  };
+  return (
+    findPlaceholder(value, 'name') ?? {
+      name: normalizeName(getField(value, 'name')),
+      grams: normalizeNumber(getGrams(value), GRAMS_FIELD, context),
+      aisle: normalizeAisle(getField(value, 'aisle'), context),
+    }
+  );
 }
 
 function normalizeIngredients(value: unknown, context: NormalizeContext): unknown {

@@ -18,11 +18,29 @@ export interface NumberField {
   /** The accepted units, with their sizes in the field's own. */
   units: UnitTable;
   grouping: Grouping;
+  /** Words after the unit that only restate what the field means. */
+  qualifier?: RegExp;
 }
 
-export const KCAL_FIELD: NumberField = { unitName: 'kcal', units: ENERGY_UNITS, grouping: 'small' };
-export const GRAMS_FIELD: NumberField = { unitName: 'grams', units: MASS_UNITS, grouping: 'round' };
-export const MACRO_FIELD: NumberField = { ...GRAMS_FIELD, grouping: 'none' };
+const PER_SERVING = / ?(?:per |\/ ?)(?:serving|portion)$/;
+
+export const KCAL_FIELD: NumberField = {
+  unitName: 'kcal',
+  units: ENERGY_UNITS,
+  grouping: 'small',
+  qualifier: PER_SERVING,
+};
+export const GRAMS_FIELD: NumberField = {
+  unitName: 'grams',
+  units: MASS_UNITS,
+  grouping: 'round',
+  qualifier: PER_SERVING,
+};
+export const MACRO_FIELD: NumberField = {
+  ...GRAMS_FIELD,
+  grouping: 'none',
+  qualifier: / ?(?:(?:of )?(?:protein|carbs|fat)|(?:per |\/ ?)serving)$/,
+};
 export const SERVINGS_FIELD: NumberField = {
   unitName: 'servings',
   units: SERVING_UNITS,
@@ -47,7 +65,8 @@ function readText(text: string, field: NumberField, context: NormalizeContext): 
   }
   const getUnitSize = (name: string) => (name === '' ? 1 : (field.units.get(name) ?? NaN));
   const sign = amount.prefix.startsWith('-') ? -1 : 1;
-  const factor = getUnitSize(amount.prefix.replace(/^-/, '')) * getUnitSize(amount.suffix);
+  const suffix = amount.suffix.replace(field.qualifier ?? '', '');
+  const factor = getUnitSize(amount.prefix.replace(/^-/, '')) * getUnitSize(suffix);
   if (Number.isNaN(factor)) {
     return new UnreadableValue(text, `must be a plain number in ${field.unitName}`);
   }

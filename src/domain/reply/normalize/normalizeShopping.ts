@@ -1,4 +1,4 @@
-import { getField, isRecord } from '../records';
+import { getField, isContainer, isRecord } from '../records';
 import {
   findPlaceholder,
   mapEntries,
@@ -13,6 +13,8 @@ import { splitAmount } from './parseAmount';
 import { COUNT_UNITS, MASS_UNITS, VOLUME_UNITS } from './units';
 
 const CONVERTIBLE_UNITS = [MASS_UNITS, VOLUME_UNITS, COUNT_UNITS];
+const TOTAL_NAME =
+  /^\W*(?:(?:estimated|grand|weekly) )?(?:sub)?total(?: (?:cost|price|estimate|\(est\w*\.?\)))?\W*$/i;
 
 /** Accepts `unit` in the singular or plural, and the units that convert to it. */
 function createQuantityField(unit: string): NumberField {
@@ -46,11 +48,7 @@ function getUnit(unit: unknown, quantity: unknown): unknown {
   return /^[a-z]/.test(suffix) ? suffix : '';
 }
 
-function normalizeItem(
-  { value, groupName }: GroupedEntry,
-
-  context: NormalizeContext,
-): unknown {
+function normalizeItem({ value, groupName }: GroupedEntry, context: NormalizeContext): unknown {
   const placeholder = findPlaceholder(value, 'price');
   if (placeholder || !isRecord(value)) {
     return placeholder ?? value;
@@ -69,11 +67,21 @@ function normalizeItem(
   };
 }
 
+/** A total that is written as an item would be counted twice. */
+function isTotalLine(line: unknown): boolean {
+  const name = isRecord(line) ? getField(line, 'name') : undefined;
+  return typeof name === 'string' && TOTAL_NAME.test(name);
+}
+
 export function normalizeShopping(value: unknown, context: NormalizeContext): unknown {
-  if (typeof value !== 'object' || value === null) {
+  if (!isContainer(value)) {
     return findPlaceholder(value) ?? value;
   }
-  const entries = flattenGroups(value, 'qty');
+  const lines = flattenGroups(value, 'qty');
+  const entries = lines.filter(line => !isTotalLine(line.value));
+  if (entries.length < lines.length) {
+    context.notices.add('totalLine');
+  }
   if (entries.length === 0) {
     context.notices.add('noShopping');
   }

@@ -1,6 +1,7 @@
 import { getField, isRecord } from '../records';
 import { mapEntries, normalizeString, type NormalizeContext } from './context';
 
+const STEP_BREAK = /\n|<br ?\/?>| (?=• )/i;
 const STEP_NUMBER = /(?:^|\s)(?:step ?(\d{1,2})[.):]?|(\d{1,2})[.)])\s/gi;
 const LIST_MARKER = /^\s*(?:[-*•]|step ?\d{1,2}[.):]|\d{1,2}[.)])\s+/i;
 
@@ -19,7 +20,7 @@ function splitAtStepNumbers(text: string): string[] {
 }
 
 function splitSteps(text: string): string[] {
-  const lines = text.trim().split('\n');
+  const lines = text.trim().split(STEP_BREAK);
   const steps =
     lines.length > 1
       ? lines.map(line => line.replace(LIST_MARKER, ''))

@@ -2,7 +2,7 @@ import type { LocalDate } from '../../common/dates';
 import type { WeekRecord } from '../extract/findWeekRecord';
 import { MAXIMUM_ENTRY_COUNT } from '../limits';
 import type { NoticeList } from '../notices';
-import { getField, isRecord, type JsonRecord } from '../records';
+import { getField, isContainer, isRecord, type JsonRecord } from '../records';
 import type { ReplyOptions } from '../types';
 import {
   findPlaceholder,
@@ -21,6 +21,7 @@ import { parseDate } from './parseDate';
 export interface WeekDraft {
   weekStart: LocalDate;
   days: unknown;
+  hasNamedWeekdays: boolean;
   shopping: unknown;
   prep: unknown;
 }
@@ -29,6 +30,9 @@ export interface WeekDraft {
 function getDuration(step: JsonRecord): unknown {
   const { hours, unit } = step;
   const duration = getField(step, 'minutes');
+  if (typeof hours === 'number' && duration === undefined) {
+    return `${hours} h`;
+  }
   if (typeof hours === 'number' && typeof duration === 'number' && duration < 60) {
     return `${hours} h ${duration} min`;
   }
@@ -41,6 +45,10 @@ function normalizePrepStep({ value }: GroupedEntry, context: NormalizeContext): 
   if (!isRecord(value)) {
     return normalizeString(value);
   }
+  const placeholder = findPlaceholder(value, 'text');
+  if (placeholder && getDuration(value) === undefined) {
+    return placeholder;
+  }
   return {
     text: normalizeName(getField(value, 'text')),
     minutes: normalizeMinutes(getDuration(value), context),
@@ -48,7 +56,7 @@ function normalizePrepStep({ value }: GroupedEntry, context: NormalizeContext): 
 }
 
 function normalizePrep(value: unknown, context: NormalizeContext): unknown {
-  if (typeof value !== 'object' || value === null) {
+  if (!isContainer(value)) {
     return findPlaceholder(value) ?? value;
   }
   const entries = flattenGroups(value, 'minutes');
@@ -79,7 +87,7 @@ export function normalizeWeek(
   const weekStart = writtenWeekStart ?? options.weekStart;
   const draft = {
     weekStart,
-    days: normalizeDays(record.days, weekStart, context),
+    ...normalizeDays(record.days, weekStart, context),
     shopping: normalizeShopping(record.shopping, context),
     prep: normalizePrep(record.prep, context),
   };

@@ -21,7 +21,12 @@ const READABLE_NUMBERS = [
   ['kcal', '1 050 calories', 1050],
   ['kcal', '812.375', 812.375],
   ['kcal', '4,184 kJ', 1000],
+  ['kcal', '1_050', 1050],
+  ['kcal', '８４０', 840],
+  ['kcal', '840 kcal per serving', 840],
   ['proteinG', '34g', 34],
+  ['proteinG', '34 g protein', 34],
+  ['servings', '1-1/2', 1.5],
   ['fatG', '38,5 g', 38.5],
   ['fatG', '12.375', 12.375],
   ['fatG', '.5', 0.5],
@@ -59,6 +64,8 @@ describe('numbers as people write them', () => {
     ['GBP', '"85p"', 0.85],
     ['JPY', '"¥1,280"', 1280],
     ['INR', '"Rs.1,299.50"', 1299.5],
+    ['INR', '"Rs.120/-"', 120],
+    ['EUR', '"2,- €"', 2],
     ['VND', '45.000', 45000],
     ['IDR', '"Rp 1.250.000"', 1250000],
   ])('the %s price %s is %d', (currency, source, expectedPrice) => {
@@ -70,7 +77,7 @@ describe('numbers as people write them', () => {
     expect(readWeek(reply).shopping[0]).toMatchObject({ qty: 3, unit: 'bunches' });
   });
 
-  test.each(['"duration":1.25,"unit":"hours"', '"hours":1,"minutes":15'])(
+  test.each(['"duration":1.25,"unit":"hours"', '"hours":1,"minutes":15', '"hours":1.25'])(
     'the step %s takes 75 minutes',
     source => {
       expect(readWeek(replaceFirst(COMPACT_JSON, '"minutes":30', source)).prep[0].minutes).toBe(75);
@@ -107,6 +114,7 @@ describe('numbers without one reading', () => {
     ['qty', '"2 bags"', 'qty must be a plain number in kg'],
     ['price', '"€3.49"', 'price must be a plain number in USD'],
     ['price', '"$3.49/lb"', 'price must be a plain number in USD'],
+    ['price', '"$1 per serving"', 'price must be a plain number in USD'],
     ['price', '"-$3"', 'price must be at least 0'],
     ['fatG', '"−5 g"', 'fatG must be at least 0'],
   ])('%s %s is refused', (key, source, message) => {

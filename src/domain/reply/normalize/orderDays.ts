@@ -27,9 +27,14 @@ const RANK_READERS: ((label: string, weekStart: LocalDate) => number)[] = [
   label => Number(DAY_NUMBER.exec(label)?.[1]),
 ];
 
+export interface DayOrder {
+  days: LabelledDay[];
+  isByWeekday: boolean;
+}
+
 /** Sorts by date, number or weekday. Returns null unless the labels are distinct days of one week. */
-export function orderDays(days: LabelledDay[], weekStart: LocalDate): LabelledDay[] | null {
-  if (days.some(({ label }) => typeof label !== 'string')) {
+export function orderDays(days: LabelledDay[], weekStart: LocalDate): DayOrder | null {
+  if (days.some(({ label }) => typeof label !== 'string' && typeof label !== 'number')) {
     return null;
   }
   for (const readRank of RANK_READERS) {
@@ -39,8 +44,19 @@ export function orderDays(days: LabelledDay[], weekStart: LocalDate): LabelledDa
     const ranks = rankedDays.map(({ rank }) => rank);
     const isOneWeek = Math.max(...ranks) - Math.min(...ranks) < DAYS_PER_WEEK;
     if (isOneWeek && new Set(ranks).size === days.length) {
-      return rankedDays.map(({ entry }) => entry);
+      return {
+        days: rankedDays.map(({ entry }) => entry),
+        isByWeekday: readRank === getWeekdayRank,
+      };
     }
   }
   return null;
+}
+
+/** Tests for labels such as 3, 4, 5, 6, 0, 1, 2, which number the weekdays and are in order. */
+export function hasConsecutiveNumbers(days: LabelledDay[]): boolean {
+  const firstNumber = Number(days[0]?.label);
+  return days.every(
+    ({ label }, index) => Number(label) % DAYS_PER_WEEK === (firstNumber + index) % DAYS_PER_WEEK,
+  );
 }

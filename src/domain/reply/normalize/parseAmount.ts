@@ -22,12 +22,23 @@ export function isRange(text: string): boolean {
   return RANGE.test(text.slice(0, MAXIMUM_AMOUNT_LENGTH));
 }
 
+/** Rewrites the notations that `AMOUNT` lacks. None of them changes the value. */
+function simplifyNotation(text: string): string {
+  return text
+    .replace(APPROXIMATION, '')
+    .replace('−', '-')
+    .replace(/[０-９，．]/g, character => character.normalize('NFKC'))
+    .replace(/(\d)_(?=\d{3})/g, '$1') // 1_050
+    .replace(/^(\d)-(?=1\/[234]|2\/3|3\/4)/, '$1 ') // 1-1/2
+    .replace(/(\d)[.,:/][-–](?= ?[^\d\s]*$)/, '$1'); // A whole price: 2,- or 120/-
+}
+
 /** Splits text with exactly one number in it, such as `about $1,050` or `1½ cups`. */
 export function splitAmount(text: string): Amount | null {
   if (text.length > MAXIMUM_AMOUNT_LENGTH) {
     return null;
   }
-  const match = AMOUNT.exec(text.trim().toLowerCase().replace(APPROXIMATION, '').replace('−', '-'));
+  const match = AMOUNT.exec(simplifyNotation(text.trim().toLowerCase()));
   if (!match) {
     return null;
   }

@@ -10,16 +10,7 @@ import {
   writeWeek,
 } from '../../../../test/replyFixtures';
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const AISLES = [...new Set(WEEK.shopping.map(item => item.aisle))];
-/** Unlike the fixture's days, no two of these are equal, so any change of order shows. */
-const DAYS = WEEK.days.map((day, index) => ({
-  meals: day.meals.map(meal => ({ ...meal, servings: index + 1 })),
-}));
-
-function keyDaysInReverse(getKey) {
-  return Object.fromEntries(DAYS.map((day, index) => [getKey(index), day]).reverse());
-}
 
 function listAisleItems(aisle) {
   return WEEK.shopping
@@ -64,55 +55,6 @@ test('two spellings of a key that disagree are refused', () => {
   expect(readErrors(reply)).toMatchObject([{ path: 'days[0].meals[0].fatG' }]);
 });
 
-describe('days', () => {
-  test.each([
-    ['keyed by weekday', keyDaysInReverse(index => WEEKDAYS[index])],
-    [
-      'keyed by short weekday',
-      keyDaysInReverse(index => WEEKDAYS[index].slice(0, 3).toLowerCase()),
-    ],
-    ['keyed by number', keyDaysInReverse(index => `day_${index + 1}`)],
-    ['keyed by date', keyDaysInReverse(index => `2027-01-1${index + 1}`)],
-    ['labelled by weekday', DAYS.map((day, index) => ({ day: WEEKDAYS[index], ...day })).reverse()],
-    [
-      'each wrapped in its weekday',
-      DAYS.map((day, index) => ({ [WEEKDAYS[index]]: day })).reverse(),
-    ],
-    ['numbered from Sunday', DAYS.map((day, index) => ({ day: (index + 1) % 7, ...day }))],
-    ['written as lists of meals', DAYS.map(day => day.meals)],
-  ])('%s are read in order', (_, days) => {
-    expect(readWeek(writeWeek({ days })).days).toEqual(DAYS);
-  });
-
-  test('weekdays are ordered from a start date in midweek', () => {
-    const reply = writeWeek({
-      weekStart: '2027-01-13',
-      days: keyDaysInReverse(index => WEEKDAYS[index]),
-    });
-    expect(readWeek(reply).days).toEqual([...DAYS.slice(2), ...DAYS.slice(0, 2)]);
-  });
-
-  test('keys with no known order are refused', () => {
-    const days = keyDaysInReverse(index => `Plan ${'ABCDEFG'[index]}`);
-    expect(readErrors(writeWeek({ days }))).toMatchObject([{ code: 'schema', path: 'days' }]);
-  });
-
-  test('meals keyed by type take their type from the key', () => {
-    const days = WEEK.days.map(day => ({
-      meals: Object.fromEntries(day.meals.map(({ type, ...meal }) => [type, meal])),
-    }));
-    expect(readWeek(writeWeek({ days }))).toEqual(WEEK);
-  });
-
-  test('meals listed beside a day’s meals are kept', () => {
-    const days = WEEK.days.map(({ meals }) => ({
-      meals: meals.slice(0, 3),
-      shakes: meals.slice(3),
-    }));
-    expect(readWeek(writeWeek({ days }))).toEqual(WEEK);
-  });
-});
-
 describe('meals', () => {
   test.each([
     ['BREAKFAST', 'breakfast'],
@@ -137,6 +79,8 @@ describe('meals', () => {
     ['1. Stir.\n2. Chill.', ['Stir.', 'Chill.']],
     ['- Stir.\n\n- Chill.', ['Stir.', 'Chill.']],
     ['1) Set the dial to 5. Stir. 2) Chill.', ['Set the dial to 5. Stir.', 'Chill.']],
+    ['• Stir. • Chill.', ['Stir.', 'Chill.']],
+    ['1. Stir.<br>2. Chill.', ['Stir.', 'Chill.']],
     ['Stir for 1. Then chill.', ['Stir for 1. Then chill.']],
     [
       ['1. Stir.', '2. Chill.'],
@@ -155,8 +99,12 @@ describe('meals', () => {
     expect(readNotices(reply)).toEqual([]);
   });
 
-  test('an ingredient’s amount is converted from its own unit', () => {
-    const reply = replaceFirst(COMPACT_JSON, '"grams":100', '"amount":0.1,"unit":"kg"');
+  test.each([
+    '"amount":0.1,"unit":"kg"',
+    '"grams":0.1,"unit":"kg"',
+    '"grams":100,"amount":1,"unit":"cup"',
+  ])('the ingredient amount %s is 100 grams', source => {
+    const reply = replaceFirst(COMPACT_JSON, '"grams":100', source);
     expect(readWeek(reply)).toEqual(WEEK);
   });
 
@@ -176,6 +124,11 @@ describe('shopping and prep', () => {
     ['under items', { store: 'Aldi', items: WEEK.shopping }],
   ])('shopping %s is flattened', (_, shopping) => {
     expect(readWeek(writeWeek({ shopping }))).toEqual(WEEK);
+  });
+
+  test('a total written as an item is not counted', () => {
+    const total = { name: 'Estimated total', qty: 1, unit: '', aisle: '', price: 54.66 };
+    expect(readWeek(writeWeek({ shopping: [...WEEK.shopping, total] }))).toEqual(WEEK);
   });
 
   test('an aisle written as a sentence is refused, not dropped', () => {

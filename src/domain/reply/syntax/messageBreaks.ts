@@ -19,6 +19,9 @@ const JSON_LINE_PATTERNS = [
   /^[^[{]*[\]}]/, // A closing bracket without an opening one
 ];
 
+/** The rest of a long string reads as prose for more than a sample, so this tests whole lines. */
+const STRING_END = /["”]:|["”],?$/;
+
 export function sampleLine(text: string, index: number): string {
   return text.slice(index, index + LINE_SAMPLE_LENGTH).split('\n', 1)[0] ?? '';
 }
@@ -59,7 +62,7 @@ export function findNextJsonLine(text: string, index: number): number {
   for (const match of text.slice(index).matchAll(/.+/g)) {
     const line = match[0].slice(0, LINE_SAMPLE_LENGTH);
     if (
-      JSON_LINE_PATTERNS.some(pattern => pattern.test(line)) &&
+      (JSON_LINE_PATTERNS.some(pattern => pattern.test(line)) || STRING_END.test(match[0])) &&
       !isFence(line) &&
       !INTRODUCTION.test(line)
     ) {

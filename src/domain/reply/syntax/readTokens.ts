@@ -1,4 +1,4 @@
-import { isPlaceholderRemark, isPlaceholderValue } from '../placeholders';
+import { isPlaceholderComment, isPlaceholderValue, type CommentPosition } from '../placeholders';
 import { isChatLine, sampleLine, skipWhitespace } from './messageBreaks';
 import { decodeBareValue, isLiteral } from './repairScalar';
 import { classifyUnexpectedToken, ScanFailure } from './scanFailure';
@@ -9,6 +9,8 @@ export interface Cursor {
   index: number;
 }
 
+const MAXIMUM_INDENTATION = 40;
+const WHITESPACE = ' \n\t\u3000';
 const COMMENT = /(?:\/\/|#)(.*)|\/\*([^]*?)(?:\*\/|(?=\n?```)|$)/y;
 const PLAIN_KEY = /["“'‘](\w+)["”'’]: ?/y;
 const QUOTED_KEY = /^["“'‘]\w+["”'’]:/;
@@ -28,12 +30,25 @@ function consume(cursor: Cursor, pattern: RegExp): RegExpExecArray | null {
   return match;
 }
 
+function getCommentPosition(text: string, startIndex: number, endIndex: number): CommentPosition {
+  const nextCharacter = text.charAt(skipWhitespace(text, endIndex));
+  if (nextCharacter !== ']' && nextCharacter !== '}') {
+    return 'annotation';
+  }
+  const precedingText = text.slice(Math.max(0, startIndex - MAXIMUM_INDENTATION), startIndex);
+  if (/[[{\n]\s*$/.test(precedingText)) {
+    return 'afterLastEntry';
+  }
+  // In an object, a comment without a comma before it only describes the last value.
+  return nextCharacter === ']' || /,\s*$/.test(precedingText) ? 'besideLastEntry' : 'annotation';
+}
+
 /** Skips whitespace and comments, and returns the next character. */
 export function peekToken(cursor: Cursor): string {
   const { text } = cursor;
   for (;;) {
     const character = text.charAt(cursor.index);
-    if (character === ' ' || character === '\n' || character === '\t') {
+    if (character !== '' && WHITESPACE.includes(character)) {
       cursor.index = skipWhitespace(text, cursor.index);
       continue;
     }
@@ -41,11 +56,8 @@ export function peekToken(cursor: Cursor): string {
     if (!comment) {
       return character;
     }
-    const nextCharacter = text.charAt(skipWhitespace(text, cursor.index));
-    const isLastInList =
-      nextCharacter === ']' ||
-      (nextCharacter === '}' && /[,\n] *$/.test(text.slice(comment.index - 20, comment.index)));
-    if (isPlaceholderRemark(comment[1] ?? comment[2] ?? '', isLastInList)) {
+    const position = getCommentPosition(text, comment.index, cursor.index);
+    if (isPlaceholderComment(comment[1] ?? comment[2] ?? '', position)) {
       throw new ScanFailure('placeholder', comment.index);
     }
   }
@@ -101,11 +113,16 @@ export function readBareValue(cursor: Cursor, allowsText: boolean): unknown {
   return decodeBareValue(source);
 }
 
-/** Skips any `[1]` citation and the comma after an entry. Two commas mean that an entry is missing. */
-export function skipSeparator(cursor: Cursor): void {
+/** Skips citations such as `[1][2]`. Call it only where a list cannot start. */
+export function skipCitations(cursor: Cursor): void {
   if (peekToken(cursor) === '[') {
     consume(cursor, CITATION_NUMBERS);
   }
+}
+
+/** Skips the comma after an entry, and only one: two commas mean that an entry is missing. */
+export function skipSeparator(cursor: Cursor): void {
+  skipCitations(cursor);
   if (peekToken(cursor) === ',') {
     cursor.index += 1;
   }

@@ -3,7 +3,8 @@ import { jsonrepair } from 'jsonrepair';
 // jsonrepair closes, merges and drops values when it is given a whole document. It is given one
 // string or literal at a time, with known bounds, so all it can change is that token's spelling.
 
-const LITERAL = /^(?:true|false|null|True|False|None|undefined|-?\d+\.?|-?\d*\.\d+(?:e[+-]?\d+)?)$/;
+const LITERAL =
+  /^(?:true|false|null|True|False|None|undefined|-?\d+\.|-?(?:\d*\.)?\d+(?:e[+-]?\d+)?)$/;
 
 /** `1.050` is valid JSON, but only the field tells whether it means 1.05 or 1050. */
 export const THREE_DECIMALS = /\.\d{3}(?!\d)/;

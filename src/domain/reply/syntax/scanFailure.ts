@@ -32,7 +32,7 @@ function startsMessageGap(text: string, index: number, isAfterBlankLine: boolean
   const gapLines = text.slice(index, jsonIndex).split('\n');
   return (
     gapLines.some(line => isFence(line) || isChatLine(line)) ||
-    (isAfterBlankLine && !gapLines.some(line => isPlaceholderRemark(line, true)))
+    (isAfterBlankLine && !gapLines.some(isPlaceholderRemark))
   );
 }
 
@@ -58,6 +58,6 @@ export function classifyUnexpectedToken(text: string, index: number): ScanFailur
   }
   const [, remark = '', nextCharacter] = /^([^"“{}\]]*)(.?)/.exec(line) ?? [];
   const isEndOfString = nextCharacter === '"';
-  const isPlaceholder = !isEndOfString && isPlaceholderRemark(remark, true);
+  const isPlaceholder = !isEndOfString && isPlaceholderRemark(remark);
   return new ScanFailure(isPlaceholder ? 'placeholder' : 'syntax', index);
 }

@@ -6,6 +6,7 @@ import {
   readBareValue,
   readKey,
   readString,
+  skipCitations,
   skipSeparator,
   type Cursor,
 } from './readTokens';
@@ -24,6 +25,11 @@ interface DocumentCursor extends Cursor {
 }
 
 const WEEK_KEY = /^(?:week.?start|days)$/i;
+
+/** A wrapper's key, unlike a week's, could recur inside, so its object must also start a line. */
+function canStartReply(text: string, objectIndex: number, key: string): boolean {
+  return WEEK_KEY.test(key) || text.charAt(objectIndex - 1) === '\n';
+}
 
 function readValue(cursor: DocumentCursor, depth: number, isAfterKey: boolean): unknown {
   const previousIndex = cursor.index;
@@ -59,7 +65,7 @@ function readObject(cursor: DocumentCursor, depth: number): JsonRecord {
   while (peekToken(cursor) !== '}') {
     const keyIndex = cursor.index;
     const key = readKey(cursor);
-    if (depth > 1 && key === cursor.firstKey && WEEK_KEY.test(key)) {
+    if (depth > 1 && key === cursor.firstKey && canStartReply(cursor.text, objectIndex, key)) {
       throw new ScanFailure('interrupted', objectIndex);
     }
     cursor.firstKey ??= key;
@@ -72,6 +78,7 @@ function readObject(cursor: DocumentCursor, depth: number): JsonRecord {
     }
     record[key] = value;
     skipSeparator(cursor);
+    skipCitations(cursor);
   }
   cursor.index += 1;
   return record;

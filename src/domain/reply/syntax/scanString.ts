@@ -3,13 +3,20 @@ import { canEndString, getInnerQuoteRole } from './quoteRules';
 import { decodeString } from './repairScalar';
 import { ScanFailure } from './scanFailure';
 
-const CURLY_DOUBLE_STOPS = /["“”\\\n]|```/g;
-const CURLY_SINGLE_STOPS = /['‘’\\\n]|```/g;
+/** Backticks inside a sentence are text. A fence ends its line, or another one opens soon after. */
+const FENCE = /```(?=\w* *(?:\n|$)|.{0,80}```json)/;
+
+function createStops(pattern: RegExp): RegExp {
+  return new RegExp(`${pattern.source}|${FENCE.source}`, 'g');
+}
+
+const CURLY_DOUBLE_STOPS = createStops(/["“”\\\n]/);
+const CURLY_SINGLE_STOPS = createStops(/['‘’\\\n]/);
 /** For each opening delimiter, the characters at which the scan has to decide something. */
 const STOPS_BY_DELIMITER = new Map([
   // A curly mark ends a straight string only where autocorrect changed one delimiter of the two.
-  ['"', /["\\\n]|```|“[^“”"\\\n]*”|”(?=, ?["“]\w+["”]:|\}[,\]\n]|,?\n)/g],
-  ["'", /['\\\n]|```/g],
+  ['"', createStops(/["\\\n]|“[^“”"\\\n]*”|”(?=, ?["“]\w+["”]:|\}[,\]\n]|,?\n)/)],
+  ["'", createStops(/['\\\n]/)],
   ['`', /```|[`\\\n]/g],
   ['“', CURLY_DOUBLE_STOPS],
   ['”', CURLY_DOUBLE_STOPS],

@@ -8,7 +8,6 @@ import {
   replaceFirst,
   WEEK,
   writeFirstValue,
-  writeWeek,
 } from '../../../../test/replyFixtures';
 
 function readFirstPrepText(source) {
@@ -27,6 +26,9 @@ describe('syntax with one reading', () => {
     ['a string with one curly delimiter', COMPACT_JSON.replace('"lunch"', '"lunch”')],
     ['missing commas between members', COMPACT_JSON.replace(/,("(?:type|kcal)")/g, '$1')],
     ['numbered citations between values', COMPACT_JSON.replace('2.6},', '2.6 [1]}[2][3],')],
+    ['a numbered citation after a comma', COMPACT_JSON.replace('"kcal"', '[1]"kcal"')],
+    ['full-width punctuation', COMPACT_JSON.replace(/":/g, '"：').replace(/,(?="\w+"：)/g, '，')],
+    ['ideographic spaces', COMPACT_JSON.replace(/":/g, '":\u3000')],
     ['HTML entities', COMPACT_JSON.replace(/&/g, '&amp;').replace(/"/g, '&quot;')],
     ['unquoted keys', COMPACT_JSON.replace(/"(\w+)":/g, '$1:')],
     ['unquoted words', INDENTED_JSON.replace(/"(lunch|Whole milk)"/g, '$1')],
@@ -66,6 +68,9 @@ describe('text in strings', () => {
     'See https://example.com/a_b?c=1&d=2',
     'Add the remaining ingredients...',
     'Repeat for the other wraps',
+    'Repeat on Wednesday with the second batch',
+    'Repeat before serving',
+    'Mark the lid ``` and freeze',
     'As before, stir until “done”',
     '【朝食】おにぎり 👩‍🍳',
     'Write "day": 1 on C:\\lid',
@@ -124,54 +129,4 @@ describe('corrupt text', () => {
     const expectedLine = reply.split('\n').findIndex(line => line.includes('= 740')) + 1;
     expect(readErrors(reply)).toMatchObject([{ line: expectedLine, excerpt: '"kcal" = 740,' }]);
   });
-});
-
-describe('placeholders', () => {
-  const SHOPPING_END = '],"prep"';
-
-  test.each([
-    ',...',
-    ', …',
-    ',\n// ... add the remaining items\n',
-    ',\n// etc.\n',
-    ' /* rest omitted for brevity */',
-    ',\n# 12 more\n',
-    ',\n(other items as needed)\n',
-    ',\n\nand so on for the rest\n\n',
-    ',"..."',
-    ',{"...":"..."}',
-    ',{"note":"remaining items as last week"}',
-    ',{"name":"More items","qty":0,"unit":"","aisle":"","price":0}',
-  ])('%j at the end of a list is refused', placeholder => {
-    const reply = replaceFirst(COMPACT_JSON, SHOPPING_END, placeholder + SHOPPING_END);
-    expect(readErrors(reply)).toMatchObject([{ code: 'placeholder' }]);
-  });
-
-  test.each([
-    'Same as Monday',
-    { meals: 'repeat day 1' },
-    { sameAs: 'Monday' },
-    { meals: [], note: 'identical to Tuesday' },
-  ])('%j for a day is refused', day => {
-    const reply = writeWeek({ days: [...WEEK.days.slice(0, 6), day] });
-    expect(readErrors(reply)).toMatchObject([{ code: 'placeholder', path: 'days[6]' }]);
-  });
-
-  test.each([
-    ['steps', '["Same as Monday"]'],
-    ['steps', '"see above"'],
-    ['ingredients', '"as before"'],
-    ['ingredients', '[/* same as day 1 */]'],
-    ['name', '"Same as yesterday"'],
-    ['kcal', '...'],
-  ])('%s written as %s is refused', (key, source) => {
-    expect(readErrors(writeFirstValue(key, source))).toMatchObject([{ code: 'placeholder' }]);
-  });
-
-  test.each(['same as Monday', 'rest day', 'makes enough for 3 more days'])(
-    'the comment %j before a day that is written out is no placeholder',
-    comment => {
-      expect(readWeek(COMPACT_JSON.replace(/\{"meals"/g, `/* ${comment} */$&`))).toEqual(WEEK);
-    },
-  );
 });

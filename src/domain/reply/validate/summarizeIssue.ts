@@ -43,11 +43,17 @@ export class IssueSummarizer {
     );
   }
 
-  /** Returns the name of the entry at `path`, or `<noun> <position>` if it has none. */
-  private getEntryName(path: DraftPath, noun: string): string {
+  /**
+   * Returns the name of the entry at `path`, or `<noun> <position>` if it has none.
+   * Quotation marks keep a plural name grammatical: `“Bananas” costs $900.00`.
+   */
+  private getEntryName(path: DraftPath, noun: string, isQuoted = false): string {
     const name = resolvePath(this.draft, [...path, 'name']).value;
     const isNamed = typeof name === 'string' && name !== '';
-    return isNamed ? shortenText(name) : `${noun} ${Number(path.at(-1)) + 1}`;
+    if (!isNamed) {
+      return `${noun} ${Number(path.at(-1)) + 1}`;
+    }
+    return isQuoted ? `“${shortenText(name)}”` : shortenText(name);
   }
 
   /** Names the innermost entry on `path`, as in `Tuesday’s Beef bolognese`. */
@@ -58,7 +64,7 @@ export class IssueSummarizer {
     }
     if (section !== 'days') {
       const noun = section === 'prep' ? 'prep step' : 'shopping item';
-      return capitalizeText(this.getEntryName(path.slice(0, 2), noun));
+      return capitalizeText(this.getEntryName(path.slice(0, 2), noun, true));
     }
     const day = this.weekdayNames[index] ?? `Day ${index + 1}`;
     if (mealIndex === undefined) {

@@ -67,7 +67,7 @@ test.each([
   ['Monday’s Creamy banana porridge has no protein', writeFirstValue('proteinG', 'null')],
   ['Monday’s Creamy banana porridge has “5-6” for its fat', writeFirstValue('fatG', '"5-6"')],
   ['Bananas in Monday’s Creamy banana porridge has -1 g', writeFirstValue('grams', '-1')],
-  ['Bananas costs $501.00', writeFirstValue('price', '501')],
+  ['“Bananas” costs $501.00', writeFirstValue('price', '501')],
   ['Prep step 1 has -5 minutes', writeFirstValue('minutes', '-5')],
   ['Prep step 1 isn’t written in the expected form', writeWeek({ prep: ['Cook.'] })],
 ])('refuses with the sentence: %s', (summary, reply) => {

@@ -3,14 +3,14 @@ import { Keyboard } from 'react-native';
 import { useShowToast } from '../../../components/Toast';
 import { formatNumber } from '../../../domain/common/formatNumber';
 import { buildFixRequest } from '../../../domain/reply/buildFixRequest';
-import { joinReplyParts } from '../../../domain/reply/joinReplyParts';
+import { joinReplyParts, mergePastedReply } from '../../../domain/reply/joinReplyParts';
 import { MAXIMUM_REPLY_LENGTH } from '../../../domain/reply/limits';
 import type { ReplyError } from '../../../domain/reply/types';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useServices } from '../../../hooks/useServices';
 import { isBackupText } from '../../../storage/backup';
-import { selectReplyText } from '../../../store/wizard/selectors';
+import { selectReplyOptions, selectReplyText } from '../../../store/wizard/selectors';
 import { validateReply } from '../../../store/wizard/thunks';
 import { replyTextChanged } from '../../../store/wizard/wizardSlice';
 
@@ -22,10 +22,6 @@ const INPUT_PROBLEMS = {
   emptyClipboard: {
     title: 'Nothing to paste',
     message: 'Copy your assistant’s reply, then try again.',
-  },
-  staleClipboard: {
-    title: 'The rest is not on the clipboard yet',
-    message: 'Send the fix request, copy your assistant’s next message, then try again.',
   },
   unreadableFile: {
     title: 'Could not read file',
@@ -60,6 +56,7 @@ export function useReplyInput() {
   const copyText = useCopyText();
   const { clipboard, filePicker, haptics } = useServices();
   const text = useAppSelector(selectReplyText);
+  const replyOptions = useAppSelector(selectReplyOptions);
   const [errors, setErrors] = useState<ReplyError[]>([]);
   const [problem, setProblem] = useState<InputProblem | null>(null);
 
@@ -74,12 +71,20 @@ export function useReplyInput() {
     return !nextProblem;
   }
 
+  function offerUndo(message: string) {
+    showToast({ message, action: { label: 'Undo', onPress: () => changeText(text) } });
+  }
+
   function clearText() {
     changeText('');
-    showToast({
-      message: 'Cleared the reply',
-      action: { label: 'Undo', onPress: () => changeText(text) },
-    });
+    offerUndo('Cleared the reply');
+  }
+
+  function receiveText(receivedText: string) {
+    const nextText = mergePastedReply(text, receivedText, replyOptions);
+    if (changeText(nextText) && text.trim() !== '' && nextText !== text) {
+      offerUndo(nextText === receivedText ? 'Replaced the reply' : 'Joined the two parts');
+    }
   }
 
   function validateText() {
@@ -98,14 +103,16 @@ export function useReplyInput() {
     if (pastedText.trim() === '') {
       setProblem(INPUT_PROBLEMS.emptyClipboard);
     } else {
-      changeText(pastedText);
+      receiveText(pastedText);
     }
   }
 
   async function pasteRest() {
     const rest = await readClipboard();
     if (['', text.trim(), buildFixRequest(errors, text).trim()].includes(rest.trim())) {
-      setProblem(INPUT_PROBLEMS.staleClipboard);
+      showToast({
+        message: 'The rest is not on the clipboard yet. Copy your assistant’s next message first.',
+      });
     } else if (changeText(joinReplyParts(text, rest))) {
       validateText();
     }
@@ -120,7 +127,7 @@ export function useReplyInput() {
     } else if (file.status === 'read' && file.text.trim() === '') {
       setProblem(INPUT_PROBLEMS.emptyFile);
     } else if (file.status === 'read') {
-      changeText(file.text);
+      receiveText(file.text);
     }
   }
 

@@ -14,7 +14,7 @@ import { addDays } from '../../../domain/common/dates';
 import { formatWeekRange } from '../../../domain/common/formatDate';
 import { formatCount, formatList, formatMinutes } from '../../../domain/common/formatNumber';
 import { formatMoney, sumPrices } from '../../../domain/common/money';
-import type { ImportedWeek, ReplyNotice } from '../../../domain/reply/types';
+import type { AcceptedReply, ImportedWeek } from '../../../domain/reply/types';
 import { calculatePrepMinutes } from '../../../domain/weekPlan/prep';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
@@ -54,12 +54,12 @@ function PreviewTotals({ week: { shopping, prep } }: { week: ImportedWeek }) {
   );
 }
 
-function ValidReplyPreview({ week, notices }: { week: ImportedWeek; notices: ReplyNotice[] }) {
+function ValidReplyPreview({ reply }: { reply: AcceptedReply }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { haptics } = useServices();
-  const preview = useWeekPreview(week, notices);
+  const preview = useWeekPreview(reply);
   const { id, weekStart, days } = preview.weekImport;
   const conflictingPlans = useAppSelector(state => selectConflictingWeekPlans(state, weekStart));
   const [isConfirming, setIsConfirming] = useState(false);
@@ -111,7 +111,7 @@ function ValidReplyPreview({ week, notices }: { week: ImportedWeek; notices: Rep
         targets={preview.targets}
       />
       <PreviewWarnings preview={preview} />
-      <PreviewTotals week={week} />
+      <PreviewTotals week={reply.week} />
       {preview.notices.length > 0 && <PreviewNotices notices={preview.notices} />}
       <ListCard>
         {days.map((portions, dayIndex) => (
@@ -134,11 +134,7 @@ function ValidReplyPreview({ week, notices }: { week: ImportedWeek; notices: Rep
 export function PreviewStep() {
   const result = useAppSelector(selectReplyResult);
   // A currency change can invalidate the prices of a reply that was valid.
-  return result.ok ? (
-    <ValidReplyPreview week={result.week} notices={result.notices} />
-  ) : (
-    <PasteStep />
-  );
+  return result.ok ? <ValidReplyPreview reply={result} /> : <PasteStep />;
 }
 
 const styles = StyleSheet.create({

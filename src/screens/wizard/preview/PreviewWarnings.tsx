@@ -38,7 +38,7 @@ function FittedBanner({ preview }: WarningProps) {
   return (
     <Banner
       tone="brand"
-      title={`Portions changed on ${formatCount(preview.fittedDayIndexes.length, 'day')}`}
+      title={`Portions changed on ${formatCount(preview.fittedDayCount, 'day')}`}
       message={
         extraCount > 0
           ? `The extra goes on your shopping list as ${formatCount(extraCount, 'item')}.`
@@ -62,7 +62,7 @@ function KcalWarning({ preview }: WarningProps) {
     preview,
     offDays.map(check => check.dayIndex),
   );
-  const canFit = !preview.isFitted && preview.fittedDayIndexes.length > 0;
+  const canFit = !preview.isFitted && preview.fittedDayCount > 0;
   return (
     <Banner
       tone="warning"

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useMemo, useState } from 'react';
-import type { LocalDate } from '../../../domain/common/dates';
+import { getWeekday, type LocalDate } from '../../../domain/common/dates';
 import { checkDays, findInconsistentRecipes } from '../../../domain/import/checkWeek';
 import { fitPortions } from '../../../domain/import/fitPortions';
 import { resolveReplyMeals } from '../../../domain/import/resolveReplyMeals';
@@ -8,8 +8,8 @@ import {
   findUncoveredIngredients,
   listExtraIngredients,
 } from '../../../domain/import/weekIngredients';
-import type { ImportedWeek, ReplyNotice } from '../../../domain/reply/types';
-import { chooseWeekStart } from '../../../domain/wizard/weekStart';
+import type { AcceptedReply } from '../../../domain/reply/types';
+import { alignDaysToWeekdays, chooseWeekStart } from '../../../domain/wizard/weekStart';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectAllMeals } from '../../../store/meals/selectors';
 import { selectCurrentTargets } from '../../../store/route/selectors';
@@ -17,8 +17,11 @@ import { selectToday } from '../../../store/today/todaySlice';
 import { selectSelectedMeals, selectWizardWeekStart } from '../../../store/wizard/selectors';
 import type { WeekImport } from '../../../store/wizard/thunks';
 
+const REORDERED_NOTICE =
+  'The reply names its weekdays, so the meals stay on theirs. Check which portions need freezing.';
+
 /** Derives everything that the preview shows from the reply and the user's three choices. */
-export function useWeekPreview(week: ImportedWeek, replyNotices: ReplyNotice[]) {
+export function useWeekPreview({ week, hasNamedWeekdays, notices }: AcceptedReply) {
   const today = useAppSelector(selectToday);
   const targets = useAppSelector(selectCurrentTargets);
   const wizardDate = useAppSelector(selectWizardWeekStart);
@@ -28,6 +31,12 @@ export function useWeekPreview(week: ImportedWeek, replyNotices: ReplyNotice[]) 
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const [isFitted, setIsFitted] = useState(false);
   const [isListCompleted, setIsListCompleted] = useState(false);
+
+  const start = chosenDate
+    ? { weekStart: chosenDate, notice: undefined }
+    : chooseWeekStart(week.weekStart, wizardDate, today);
+  const isReordered =
+    hasNamedWeekdays && getWeekday(start.weekStart) !== getWeekday(week.weekStart);
 
   const resolved = useMemo(
     () => resolveReplyMeals(week.days, { selectedMeals, allMeals }, id),
@@ -39,11 +48,11 @@ export function useWeekPreview(week: ImportedWeek, replyNotices: ReplyNotice[]) 
     [resolved, week],
   );
 
-  const days = isFitted ? fittedDays : resolved.days;
+  const writtenDays = isFitted ? fittedDays : resolved.days;
+  const days = isReordered
+    ? alignDaysToWeekdays(writtenDays, week.weekStart, start.weekStart)
+    : writtenDays;
   const extraIngredients = isFitted ? listExtraIngredients(resolved.days, fittedDays) : [];
-  const start = chosenDate
-    ? { weekStart: chosenDate, notice: undefined }
-    : chooseWeekStart(week.weekStart, wizardDate, today);
   const weekImport: WeekImport = {
     id,
     weekStart: start.weekStart,
@@ -61,12 +70,12 @@ export function useWeekPreview(week: ImportedWeek, replyNotices: ReplyNotice[]) 
     inconsistentRecipes: findInconsistentRecipes(days),
     notices: [
       ...(start.notice ? [start.notice] : []),
-      ...replyNotices.map(notice => notice.message),
+      ...(isReordered ? [REORDERED_NOTICE] : []),
+      ...notices.map(notice => notice.message),
       ...resolved.notices,
     ],
-    fittedDayIndexes: fittedDays.flatMap((portions, dayIndex) =>
-      portions === resolved.days[dayIndex] ? [] : dayIndex,
-    ),
+    fittedDayCount: fittedDays.filter((portions, index) => portions !== resolved.days[index])
+      .length,
     extraIngredients,
     uncoveredIngredients,
     isFitted,

@@ -32,7 +32,7 @@ function ScreenFooter({ children }: { children: ReactNode }) {
   );
 }
 
-interface ScreenProps {
+export interface ScreenProps {
   /** Pinned above the content. */
   header?: ReactNode;
   /** A row of actions, pinned below the content and above the keyboard. */

@@ -17,7 +17,10 @@ interface StatTileProps {
 export function StatTile({ value, caption, image }: StatTileProps) {
   const isTextLarge = useIsTextLarge();
   return (
-    <Card accessible style={[styles.tile, isTextLarge && styles.fullWidth]}>
+    <Card
+      accessible
+      style={[styles.tile, image && styles.tileWithImage, isTextLarge && styles.fullWidth]}
+    >
       {image && <Artwork name={image} size={32} />}
       <Column fill>
         <AppText variant={image ? 'button' : 'heading'}>{value}</AppText>
@@ -38,5 +41,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     padding: SPACING.betweenCards,
   },
+  tileWithImage: { flexBasis: 150 },
   fullWidth: { flexBasis: '100%' },
 });

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Screen } from './Screen';
+import { Screen, type ScreenProps } from './Screen';
 import { Column, Row } from './Stack';
 
 /** A step's question. `children` is the line below it: text, or a control. */
@@ -24,7 +24,7 @@ export function StepTitle({ title, children }: { title: string; children?: React
   );
 }
 
-interface StepFrameProps {
+interface StepFrameProps extends Omit<ScreenProps, 'header'> {
   /** Zero-based. */
   stepIndex: number;
   stepCount: number;
@@ -32,9 +32,6 @@ interface StepFrameProps {
   onBack: () => void;
   /** Adds a button that leaves the flow from any step. */
   onClose?: () => void;
-  footer: ReactNode;
-  isScrollable?: boolean;
-  children: ReactNode;
 }
 
 export function StepFrame({

@@ -47,7 +47,7 @@ test('ticking every meal shows the finished state', async ({ page }) => {
 test('changing the planned servings scales the recipe and the tick', async ({ page }) => {
   await openApp(page, { state });
   await getMealButton(page, 'Plain oats').click();
-  await pressButton(page, '1 serving planned');
+  await pressButton(page, /1 serving planned/);
   await page.getByRole('dialog').getByRole('button', { name: 'More servings' }).dblclick();
   await pressButton(page, 'Save');
   await expect(page.getByText(/^375\sg$/)).toBeVisible();

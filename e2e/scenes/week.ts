@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from '../fixtures';
+import { expect, openTab, pressButton } from '../fixtures';
 import type { Scene } from '../scene';
 import {
   chooseSwapCandidate,
@@ -25,10 +25,16 @@ const createDayStep =
   (name: string): Step =>
   page =>
     selectDay(page, name);
+/** Retries, because a virtualized list grows as it scrolls. */
 const createScrollStep =
   (text: string): Step =>
   page =>
-    page.getByText(text).evaluate(element => element.scrollIntoView({ block: 'center' }));
+    expect(async () => {
+      const target = page.getByText(text);
+      await target.evaluate(element => element.scrollIntoView({ block: 'center' }));
+      await page.waitForTimeout(300);
+      await expect(target).toBeInViewport({ timeout: 100 });
+    }).toPass();
 
 function createScene(name: string, state: string, ...steps: Step[]): Scene {
   return {
@@ -101,7 +107,7 @@ export const scenes: Scene[] = [
   createScene('meal', 'week-active', openDinner),
   createScene('meal-eaten', 'week-finished', openDinner),
   createScene('meal-locked', 'week-active', openWeek, openDinner),
-  createScene('meal-servings', 'week-active', openDinner, createButtonStep('1 serving planned')),
+  createScene('meal-servings', 'week-active', openDinner, createButtonStep(/1 serving planned/)),
   createScene('meal-expired', 'week-several', openDinner, page =>
     resumeAppAt(page, '2027-03-01T09:00:00Z'),
   ),
@@ -115,6 +121,13 @@ export const scenes: Scene[] = [
   ),
   createScene('swap-warning', 'week-active', openSwap, page =>
     chooseSwapCandidate(page, 'Peanut butter banana toast'),
+  ),
+  createScene(
+    'swap-into-same-slot',
+    'week-round-figures',
+    page => openTab(page, 'Meals'),
+    createButtonStep('Plain oats'),
+    createButtonStep('Swap into plan'),
   ),
   createScene(
     'swap-into-plan',

@@ -30,11 +30,13 @@ interface RecipeViewProps {
   titleAction?: ReactNode;
   /** Shown after the recipe's own badges. */
   badges?: ReactNode;
+  /** Shown between the badges and the macros. */
+  children?: ReactNode;
 }
 
 /** The body of a recipe's `Screen`. It has its own back button, so the screen needs no header. */
 export function RecipeView(props: RecipeViewProps) {
-  const { recipe, initialServings, pictureAction, titleAction, badges } = props;
+  const { recipe, initialServings, pictureAction, titleAction, badges, children } = props;
   const navigation = useNavigation();
   const [chosenServings, setChosenServings] = useState<number | null>(null);
   const servings = chosenServings ?? initialServings;
@@ -65,6 +67,7 @@ export function RecipeView(props: RecipeViewProps) {
           {badges}
         </Row>
       </Column>
+      {children}
       <RecipeMacros macros={recipe} servings={servings} />
       {hasIngredients && (
         <>

@@ -21,7 +21,7 @@ interface DayMealListProps {
 export function DayMealList({ plan, dayIndex, access }: DayMealListProps) {
   const [swapMealId, setSwapMealId] = useState<string | null>(null);
   const [width, handleLayout] = useLayoutWidth();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useWindowDimensions().fontScale;
   const isNarrow = width > 0 && width < TWO_CONTROLS_WIDTH * fontScale;
   const meals = listDayMeals(plan, dayIndex);
   const swapMeal = meals.find(meal => meal.id === swapMealId);

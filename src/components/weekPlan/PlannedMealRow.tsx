@@ -5,6 +5,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { calculatePortionMacros, isEaten } from '../../domain/weekPlan/plannedMeals';
 import type { DayAccess } from '../../domain/weekPlan/schedule';
 import type { PlannedMeal, PlannedRecipe } from '../../domain/weekPlan/types';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../AppText';
 import { Checkbox } from '../Checkbox';
@@ -44,6 +45,7 @@ export const PlannedMealRow = memo(function PlannedMealRowView(props: PlannedMea
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { haptics } = useServices();
+  const isTextLarge = useIsTextLarge();
   const toggleEaten = useToggleMealEaten(weekPlanId, meal);
   const portion = { recipe, servings: meal.servings };
 
@@ -68,7 +70,7 @@ export const PlannedMealRow = memo(function PlannedMealRowView(props: PlannedMea
         onLongPress={requestSwap}
         style={styles.content}
       >
-        <MealThumbnail recipe={recipe} size={48} />
+        {!isTextLarge && <MealThumbnail recipe={recipe} size={48} />}
         <Column fill>
           <AppText variant="caption" color="secondaryText">
             {formatPortionType(portion)}

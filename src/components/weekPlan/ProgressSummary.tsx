@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { AppText } from '../AppText';
@@ -7,8 +7,8 @@ import { SummaryCard } from '../Card';
 import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 
-/** In a narrower card, or with a longer suffix, the figure gets a line of its own. */
-const ONE_LINE_WIDTH = 340;
+/** In a narrower card at the default text size, or with a longer suffix, the figure gets a line of its own. */
+const ONE_LINE_WIDTH = 320;
 const ONE_LINE_SUFFIX_LENGTH = 12;
 
 interface ProgressSummaryProps {
@@ -24,8 +24,10 @@ interface ProgressSummaryProps {
 export function ProgressSummary(props: ProgressSummaryProps) {
   const { figure, suffix, status, progress, children } = props;
   const [width, handleLayout] = useLayoutWidth();
+  const fontScale = useWindowDimensions().fontScale;
+  const isNarrow = width > 0 && width < ONE_LINE_WIDTH * fontScale;
   // The layout ignores `figure`, so the list below does not move when a tick lengthens it.
-  const isStacked = (width > 0 && width < ONE_LINE_WIDTH) || suffix.length > ONE_LINE_SUFFIX_LENGTH;
+  const isStacked = isNarrow || suffix.length > ONE_LINE_SUFFIX_LENGTH;
   return (
     <SummaryCard onLayout={handleLayout}>
       <Column gap={SPACING.small}>

@@ -41,7 +41,7 @@ export function SwapSheet({ weekPlanId, currentMeal, onClose }: SwapSheetProps) 
   const draft = { weekPlanId, currentMeal, nextMeal, servings };
   const footer = (
     <>
-      <Button variant="secondary" label="Other meals" onPress={returnToCandidates} />
+      <Button fill variant="secondary" label="Other meals" onPress={returnToCandidates} />
       <ConfirmSwapButton draft={draft} onDone={onClose} />
     </>
   );

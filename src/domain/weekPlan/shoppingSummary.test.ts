@@ -19,6 +19,11 @@ test('groupByAisle keeps the order of first appearance and ignores case', () => 
   ]);
 });
 
+test('groupByAisle puts the catalogue’s "Meat and fish" under a reply’s "Meat & fish"', () => {
+  const items = [{ aisle: 'Meat & fish' }, { aisle: 'Meat and fish' }];
+  expect(groupByAisle(items)).toEqual([{ aisle: 'Meat & fish', items }]);
+});
+
 describe('calculateShoppingTotals', () => {
   test('separates checked and unpriced items', () => {
     const items = [

@@ -18,12 +18,12 @@ interface ShoppingTotals {
 
 export const DEFAULT_AISLE = 'Other';
 
-/** Groups ignore case, and keep the order and spelling of each aisle's first item. */
+/** Groups ignore case, read `&` as `and`, and keep the order and spelling of each aisle's first item. */
 export function groupByAisle(items: readonly ShoppingItem[]): AisleGroup[] {
   const groups = new Map<string, AisleGroup>();
   for (const item of items) {
     const aisle = capitalizeText(item.aisle.trim()) || DEFAULT_AISLE;
-    const key = normalizeText(aisle);
+    const key = normalizeText(aisle.replaceAll('&', ' and '));
     const group = groups.get(key) ?? { aisle, items: [] };
     group.items.push(item);
     groups.set(key, group);

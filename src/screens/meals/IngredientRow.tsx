@@ -29,7 +29,7 @@ export const IngredientRow = memo(function IngredientRowView(props: IngredientRo
   const styles = useStyles();
   const colors = useColors();
   const showToast = useShowToast();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useWindowDimensions().fontScale;
   const gramsInputRef = useRef<TextInput | null>(null);
   const [isSuggesting, setIsSuggesting] = useState(false);
 
@@ -56,6 +56,8 @@ export const IngredientRow = memo(function IngredientRowView(props: IngredientRo
         inputMode="decimal"
         selectTextOnFocus
         maxLength={12}
+        placeholder="0"
+        placeholderTextColor={colors.secondaryText}
         selectionColor={colors.brand}
         value={row.grams}
         onChangeText={grams => changeRow({ grams })}

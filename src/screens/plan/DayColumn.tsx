@@ -55,7 +55,7 @@ function PlannedDay({ plan, dayIndex, date }: DayProps & { plan: WeekPlan; dayIn
           />
         </Row>
         <Row wrap justify="space-between" gap={2}>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" style={styles.target}>
             Target {formatKcal(targets.kcal)} ({formatSignedNumber(totals.kcal - targets.kcal)})
           </AppText>
           <AppText variant="caption" color="secondaryText">
@@ -138,6 +138,7 @@ export const DayColumn = memo(DayColumnView, (previous, next) =>
 
 const styles = StyleSheet.create({
   column: { gap: 0, paddingBottom: SPACING.tiny },
+  target: { marginRight: SPACING.betweenCards },
   note: { paddingVertical: 10 },
   noteText: { flex: 1 },
   supersededDay: { paddingBottom: 10 },

@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { RecipeView } from '../../components/meals/RecipeView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -69,26 +72,17 @@ function PlannedMealDetail({ plan, meal }: { plan: WeekPlan; meal: ResolvedMeal 
         key={`${meal.recipe.mealId} ${meal.servings}`}
         recipe={meal.recipe}
         initialServings={meal.servings}
-        pictureAction={
-          access !== 'locked' && (
-            <Button
-              compact
-              variant="onTint"
-              icon="create-outline"
-              label={`${formatServings(meal.servings)} planned`}
-              accessibilityHint="Changes the planned servings"
-              onPress={() => setOpenSheet('servings')}
-            />
-          )
-        }
-        badges={
-          <Badge
-            tone={isMealEaten ? 'brand' : 'neutral'}
-            icon={isMealEaten ? 'checkmark-circle' : 'calendar-outline'}
-            label={`${isMealEaten ? 'Eaten on' : 'Planned for'} ${formatDate(date)}`}
+        badges={isMealEaten && <Badge icon="checkmark-circle" label="Eaten" />}
+      >
+        <ListCard>
+          <ListRow
+            title={`${formatServings(meal.servings)} planned`}
+            subtitle={formatDate(date, 'weekdayDayMonth')}
+            leading={<Icon name="calendar-outline" color="brand" />}
+            onPress={access === 'locked' ? undefined : () => setOpenSheet('servings')}
           />
-        }
-      />
+        </ListCard>
+      </RecipeView>
       {openSheet === 'swap' && (
         <SwapSheet weekPlanId={plan.id} currentMeal={meal} onClose={closeSheet} />
       )}

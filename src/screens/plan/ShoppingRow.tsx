@@ -41,25 +41,27 @@ export const ShoppingRow = memo(function ShoppingRowView(props: ShoppingRowProps
         style={styles.row}
       >
         <CheckCircle isChecked={item.checked} />
-        <Column fill>
-          <AppText variant="label" color={color} style={item.checked && styles.checkedName}>
-            {item.name}
-          </AppText>
-          {details !== '' && (
+        <Row fill wrap gap={0}>
+          <Column style={styles.name}>
+            <AppText variant="label" color={color} style={item.checked && styles.checkedName}>
+              {item.name}
+            </AppText>
+            {details !== '' && (
+              <AppText variant="small" color="secondaryText">
+                {details}
+              </AppText>
+            )}
+          </Column>
+          {item.price === null ? (
             <AppText variant="small" color="secondaryText">
-              {details}
+              No price
+            </AppText>
+          ) : (
+            <AppText variant="label" color={color}>
+              {formatMoney(item.price, currency)}
             </AppText>
           )}
-        </Column>
-        {item.price === null ? (
-          <AppText variant="small" color="secondaryText">
-            No price
-          </AppText>
-        ) : (
-          <AppText variant="label" color={color}>
-            {formatMoney(item.price, currency)}
-          </AppText>
-        )}
+        </Row>
       </Touchable>
       {item.manual && (
         <IconButton
@@ -84,6 +86,8 @@ const styles = StyleSheet.create({
     gap: SPACING.betweenCards,
     paddingVertical: SPACING.small,
   },
+  // A price that needs more than the remaining width moves below the name.
+  name: { flexGrow: 1, flexBasis: '55%', marginRight: SPACING.betweenCards },
   checkedName: { textDecorationLine: 'line-through' },
   editButton: { marginRight: -SPACING.betweenCards },
 });

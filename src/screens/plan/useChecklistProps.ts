@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/layout';
 /** Returns the props that the virtualized shopping and prep lists share. */
 export function useChecklistProps() {
   return {
-    initialNumToRender: 12,
+    initialNumToRender: 16,
     windowSize: 7,
     contentContainerStyle: [useScreenContentStyle(), styles.content],
     ListHeaderComponentStyle: styles.header,

@@ -1,27 +1,31 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Artwork } from '../../components/Artwork';
 import { CheckCircle } from '../../components/Checkbox';
 import { IconButton } from '../../components/IconButton';
+import { ListCardRow } from '../../components/ListCardRow';
+import { SectionHeader } from '../../components/SectionHeader';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
+import { toImageName } from '../../constants/images';
 import { BUTTON_HEIGHT, SPACING } from '../../constants/layout';
 import { formatMoney } from '../../domain/common/money';
+import { getAisleArtwork } from '../../domain/meals/artwork';
 import { formatQuantity } from '../../domain/weekPlan/shoppingSummary';
 import type { ShoppingItem } from '../../domain/weekPlan/types';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { toggleShoppingItem } from '../../store/weekPlans/checklistThunks';
 
-interface ShoppingRowProps {
+interface ItemControlsProps {
   weekPlanId: string;
   item: ShoppingItem;
   currency: string;
   onEdit: (item: ShoppingItem) => void;
 }
 
-export const ShoppingRow = memo(function ShoppingRowView(props: ShoppingRowProps) {
-  const { weekPlanId, item, currency, onEdit } = props;
+function ItemControls({ weekPlanId, item, currency, onEdit }: ItemControlsProps) {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const color = item.checked ? 'secondaryText' : 'primaryText';
@@ -74,6 +78,30 @@ export const ShoppingRow = memo(function ShoppingRowView(props: ShoppingRowProps
         />
       )}
     </Row>
+  );
+}
+
+interface ShoppingRowProps extends ItemControlsProps {
+  aisle: string;
+  /** The first row of an aisle also shows the aisle's heading. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const ShoppingRow = memo(function ShoppingRowView(props: ShoppingRowProps) {
+  const { aisle, isFirst, isLast, ...controlProps } = props;
+  return (
+    <>
+      {isFirst && (
+        <SectionHeader
+          title={aisle}
+          leading={<Artwork name={toImageName(getAisleArtwork(aisle))} size={26} />}
+        />
+      )}
+      <ListCardRow isFirst={isFirst} isLast={isLast}>
+        <ItemControls {...controlProps} />
+      </ListCardRow>
+    </>
   );
 });
 

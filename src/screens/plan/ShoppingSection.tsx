@@ -1,15 +1,10 @@
-import { memo, useState, type ReactNode } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
-import { Artwork } from '../../components/Artwork';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCardRow } from '../../components/ListCardRow';
 import { NoticeCard } from '../../components/NoticeCard';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
-import { toImageName } from '../../constants/images';
 import { SPACING } from '../../constants/layout';
-import { getAisleArtwork } from '../../domain/meals/artwork';
 import { formatShoppingList, groupByAisle } from '../../domain/weekPlan/shoppingSummary';
 import type { ShoppingItem, WeekPlan } from '../../domain/weekPlan/types';
 import { useCopyText } from '../../hooks/useCopyText';
@@ -18,10 +13,17 @@ import { ShoppingRow } from './ShoppingRow';
 import { ShoppingSummary } from './ShoppingSummary';
 import { useChecklistProps } from './useChecklistProps';
 
-const AisleHeader = memo(function AisleHeaderView({ aisle }: { aisle: string }) {
-  const imageName = toImageName(getAisleArtwork(aisle));
-  return <SectionHeader title={aisle} leading={<Artwork name={imageName} size={26} />} />;
-});
+/** Returns the items in aisle order, each with its position in its aisle's card. */
+function listRows(items: readonly ShoppingItem[]) {
+  return groupByAisle(items).flatMap(group =>
+    group.items.map((item, index) => ({
+      item,
+      aisle: group.aisle,
+      isFirst: index === 0,
+      isLast: index === group.items.length - 1,
+    })),
+  );
+}
 
 function ShoppingActions({ plan, onAdd }: { plan: WeekPlan; onAdd: () => void }) {
   const copyText = useCopyText();
@@ -53,27 +55,20 @@ export function ShoppingSection({ plan, header }: ShoppingSectionProps) {
   const addItem = () => setEditedItem('new');
   const isEmpty = plan.shopping.length === 0;
   const isFinished = !isEmpty && plan.shopping.every(item => item.checked);
-  const sections = groupByAisle(plan.shopping).map(({ aisle, items }) => ({
-    key: aisle,
-    data: items,
-  }));
 
   return (
     <>
-      <SectionList
+      <FlatList
         {...checklistProps}
-        sections={sections}
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section }) => <AisleHeader aisle={section.key} />}
-        renderItem={({ item, index, section }) => (
-          <ListCardRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <ShoppingRow
-              weekPlanId={plan.id}
-              item={item}
-              currency={plan.currency}
-              onEdit={setEditedItem}
-            />
-          </ListCardRow>
+        data={listRows(plan.shopping)}
+        keyExtractor={row => row.item.id}
+        renderItem={({ item: row }) => (
+          <ShoppingRow
+            {...row}
+            weekPlanId={plan.id}
+            currency={plan.currency}
+            onEdit={setEditedItem}
+          />
         )}
         ListHeaderComponent={
           <>

@@ -5,8 +5,8 @@ import { SPACING } from '../../constants/layout';
 /** Returns the props that the virtualized shopping and prep lists share. */
 export function useChecklistProps() {
   return {
-    initialNumToRender: 16,
-    windowSize: 7,
+    initialNumToRender: 10,
+    windowSize: 5,
     contentContainerStyle: [useScreenContentStyle(), styles.content],
     ListHeaderComponentStyle: styles.header,
   };

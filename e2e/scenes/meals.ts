@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { CATALOGUE_MEALS } from '../../src/domain/meals/catalogue';
 import { openTab, pressButton } from '../fixtures';
 import type { Scene } from '../scene';
+import { createSceneBuilder, type Step } from '../steps/createSceneBuilder';
 import {
   chooseSheetOption,
   fillIngredient,
@@ -13,19 +14,7 @@ import {
   searchMeals,
 } from '../steps/meals';
 
-type Step = (page: Page) => Promise<unknown>;
-
-function createScene(name: string, state: string, ...steps: Step[]): Scene {
-  return {
-    name: `meals-${name}`,
-    state,
-    async arrange(page) {
-      for (const step of steps) {
-        await step(page);
-      }
-    },
-  };
-}
+const createScene = createSceneBuilder('meals');
 
 const scrollToTopOf = (locator: Locator) => locator.evaluate(element => element.scrollIntoView());
 const scrollToHeading = (name: string) => (page: Page) =>

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import { expect, openTab, pressButton } from '../fixtures';
 import type { Scene } from '../scene';
+import { createSceneBuilder, type Step } from '../steps/createSceneBuilder';
 import {
   chooseSwapCandidate,
   getMealButton,
@@ -10,7 +10,7 @@ import {
   selectDay,
 } from '../steps/week';
 
-type Step = (page: Page) => Promise<unknown>;
+const createScene = createSceneBuilder('week');
 
 const openWeek: Step = page => openTab(page, 'Plan');
 const openShopping: Step = page => openPlanSection(page, 'Shopping');
@@ -35,18 +35,6 @@ const createScrollStep =
       await page.waitForTimeout(300);
       await expect(target).toBeInViewport({ timeout: 100 });
     }).toPass();
-
-function createScene(name: string, state: string, ...steps: Step[]): Scene {
-  return {
-    name: `week-${name}`,
-    state,
-    async arrange(page) {
-      for (const step of steps) {
-        await step(page);
-      }
-    },
-  };
-}
 
 export const scenes: Scene[] = [
   createScene('today', 'week-active'),

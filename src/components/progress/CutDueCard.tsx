@@ -30,7 +30,7 @@ export function CutDueCard() {
     <NoticeCard
       image="sports-medal"
       title="Bulk complete. Time for a cut?"
-      message="A few weeks of cutting trim fat before the next bulk. Your targets stay as they are until you choose."
+      message="A short cut trims body fat before the next bulk. Your targets stay as they are until you choose."
     >
       <Column fill gap={SPACING.betweenCards}>
         <Column align="center" gap={SPACING.tiny}>

@@ -37,7 +37,7 @@ export function formatPrescription(exercise: ExerciseLog): string {
 export function formatOutcome({ exercise, outcome, failureCount }: LoadChange): string {
   switch (outcome) {
     case 'increase':
-      return `Every rep done, ${formatSignedKg(exercise.incrementKg)}`;
+      return `Every rep done, up ${formatKg(exercise.incrementKg)}`;
     case 'repeat':
       return failureCount < FAILURE_LIMIT - 1
         ? 'Short of the plan, so it repeats'

@@ -22,5 +22,5 @@ export function ExerciseHeader({ exercise, badge }: { exercise: ExerciseLog; bad
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  text: { flexShrink: 1 },
 });

@@ -25,7 +25,7 @@ const ANSWER_BY_STEP = {
   store: (page: Page) => fillField(page, 'Store', 'Aldi'),
 };
 
-export type QuestionName = keyof typeof ANSWER_BY_STEP;
+type QuestionName = keyof typeof ANSWER_BY_STEP;
 export const QUESTION_NAMES = Object.keys(ANSWER_BY_STEP) as QuestionName[];
 
 export function answerQuestion(page: Page, name: QuestionName) {

@@ -46,7 +46,7 @@ export type BackupError =
   /** `path` locates the first invalid value, as in `data.profile.heightCm`. */
   | { code: 'invalid'; path: string };
 
-export type BackupResult = { ok: true; backup: Backup } | { ok: false; error: BackupError };
+type BackupResult = { ok: true; backup: Backup } | { ok: false; error: BackupError };
 
 /** Also true for a backup that is truncated, invalid or from a newer version. */
 export function isBackupText(text: string): boolean {

@@ -2,7 +2,7 @@ const MARKER_PREFIX = 'active/';
 const MARKER_DIGIT_COUNT = 15;
 
 /** The parts of a key of the form `<datasetId>/<generation>/<partition>`. */
-export interface PartitionKey {
+interface PartitionKey {
   datasetId: string;
   /** Starts at 0 and rises when a corrupt value occupies the partition's previous key. */
   generation: number;

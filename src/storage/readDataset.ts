@@ -7,7 +7,7 @@ import { createDataset, listUnreadKeys, type LoadedDataset } from './dataset';
 import { FORMAT_VERSION, TOMBSTONE } from './format';
 import { findActiveDatasetId, isDatasetKey, parsePartitionKey } from './keys';
 
-export type ReadResult = ({ ok: true } & LoadedDataset) | { ok: false; failure: ReadFailure };
+type ReadResult = ({ ok: true } & LoadedDataset) | { ok: false; failure: ReadFailure };
 
 const UNREADABLE: ReadResult = { ok: false, failure: 'unreadable' };
 

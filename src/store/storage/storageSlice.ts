@@ -3,7 +3,7 @@ import type { RootState } from '../rootReducer';
 
 export type ReadFailure = 'unreadable' | 'newerVersion';
 
-export interface StorageState {
+interface StorageState {
   hasSaveFailed: boolean;
   /** Why this launch started without the stored data. */
   readFailure: ReadFailure | null;

@@ -81,6 +81,11 @@ describe('joining', () => {
     expect(readWeek(joinReplyParts(head, overlap + tail))).toEqual(WEEK);
   });
 
+  test('skips prose between two code blocks that is punctuated like JSON', () => {
+    const reply = `${addFence(first)}\n[Continue generating]\n"Part 2",\n${addFence(rest)}`;
+    expect(readWeek(reply)).toEqual(WEEK);
+  });
+
   test('continues a long step whose rest reads as prose', () => {
     const json = writeWeek({
       prep: [{ text: `Cook and ${'stir and wait '.repeat(30)}.`, minutes: 5 }],

@@ -19,6 +19,8 @@ const PARTIAL_WORD = /[^\w.]([a-z]{3,4}|\d{2,})$|"([a-z]{2})$/i;
 /** Marks a continuation when text follows at once. On its own it is a placeholder. */
 const LEADING_ELLIPSIS = /^(?:\.\.\.|…)(?=[^\s\]},])/;
 
+const KEY_END = /["”'’]\s?:|[{,]\s?\w+:/;
+
 interface Join {
   head: string;
   /** The length of the start of the next message that repeats `head`. */
@@ -32,9 +34,15 @@ interface Search {
   failures: ScanFailure[];
 }
 
+/** Text without a key before the next code block is prose, whatever punctuation it has. */
+function skipToNextFence(text: string, index: number): number {
+  const fenceIndex = text.indexOf('\n```json', index);
+  return fenceIndex >= 0 && !KEY_END.test(text.slice(index, fenceIndex)) ? fenceIndex : index;
+}
+
 /** Returns the index at which the next message's JSON starts, or -1. */
 function findTailIndex(text: string, cutIndex: number): number {
-  const lineIndex = findNextJsonLine(text, cutIndex);
+  const lineIndex = findNextJsonLine(text, skipToNextFence(text, cutIndex));
   if (lineIndex < 0) {
     return -1;
   }

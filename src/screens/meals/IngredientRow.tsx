@@ -56,7 +56,7 @@ export const IngredientRow = memo(function IngredientRowView(props: IngredientRo
         inputMode="decimal"
         selectTextOnFocus
         maxLength={12}
-        placeholder="0"
+        placeholder="–"
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.brand}
         value={row.grams}

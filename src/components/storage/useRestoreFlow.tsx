@@ -24,10 +24,6 @@ function BackupContents({ backup, isReplacing }: { backup: Backup; isReplacing: 
   const exportDate = formatDate(toLocalDate(new Date(backup.exportedAt)), 'dayMonthYear');
   return (
     <>
-      <AppText color="secondaryText">
-        Exported on {exportDate}, with your profile, route and targets.
-      </AppText>
-      <DataSummaryTiles summary={summarizeData(convertBackupToState(backup))} />
       {isReplacing && (
         <Banner
           tone="warning"
@@ -35,6 +31,10 @@ function BackupContents({ backup, isReplacing }: { backup: Backup; isReplacing: 
           message="Export first if you might want it back."
         />
       )}
+      <AppText color="secondaryText">
+        Exported on {exportDate}, with your profile, route and targets.
+      </AppText>
+      <DataSummaryTiles summary={summarizeData(convertBackupToState(backup))} />
     </>
   );
 }

@@ -1,25 +1,21 @@
 import amphora from '../../assets/artwork/amphora.webp';
 import avocado from '../../assets/artwork/avocado.webp';
-import babyBottle from '../../assets/artwork/baby-bottle.webp';
 import bacon from '../../assets/artwork/bacon.webp';
 import bagel from '../../assets/artwork/bagel.webp';
 import baguetteBread from '../../assets/artwork/baguette-bread.webp';
 import banana from '../../assets/artwork/banana.webp';
 import beans from '../../assets/artwork/beans.webp';
-import beerMug from '../../assets/artwork/beer-mug.webp';
 import bellPepper from '../../assets/artwork/bell-pepper.webp';
 import bentoBox from '../../assets/artwork/bento-box.webp';
 import beverageBox from '../../assets/artwork/beverage-box.webp';
 import birthdayCake from '../../assets/artwork/birthday-cake.webp';
 import blueberries from '../../assets/artwork/blueberries.webp';
-import bottleWithPoppingCork from '../../assets/artwork/bottle-with-popping-cork.webp';
 import bowlWithSpoon from '../../assets/artwork/bowl-with-spoon.webp';
 import bread from '../../assets/artwork/bread.webp';
 import broccoli from '../../assets/artwork/broccoli.webp';
 import bubbleTea from '../../assets/artwork/bubble-tea.webp';
 import burrito from '../../assets/artwork/burrito.webp';
 import butter from '../../assets/artwork/butter.webp';
-import candy from '../../assets/artwork/candy.webp';
 import cannedFood from '../../assets/artwork/canned-food.webp';
 import carrot from '../../assets/artwork/carrot.webp';
 import cheeseWedge from '../../assets/artwork/cheese-wedge.webp';
@@ -27,14 +23,10 @@ import cherries from '../../assets/artwork/cherries.webp';
 import chestnut from '../../assets/artwork/chestnut.webp';
 import chocolateBar from '../../assets/artwork/chocolate-bar.webp';
 import chopsticks from '../../assets/artwork/chopsticks.webp';
-import clinkingBeerMugs from '../../assets/artwork/clinking-beer-mugs.webp';
-import clinkingGlasses from '../../assets/artwork/clinking-glasses.webp';
-import cocktailGlass from '../../assets/artwork/cocktail-glass.webp';
 import coconut from '../../assets/artwork/coconut.webp';
 import cookedRice from '../../assets/artwork/cooked-rice.webp';
 import cookie from '../../assets/artwork/cookie.webp';
 import cooking from '../../assets/artwork/cooking.webp';
-import crab from '../../assets/artwork/crab.webp';
 import croissant from '../../assets/artwork/croissant.webp';
 import cucumber from '../../assets/artwork/cucumber.webp';
 import cupWithStraw from '../../assets/artwork/cup-with-straw.webp';
@@ -42,20 +34,14 @@ import cupcake from '../../assets/artwork/cupcake.webp';
 import curryRice from '../../assets/artwork/curry-rice.webp';
 import custard from '../../assets/artwork/custard.webp';
 import cutOfMeat from '../../assets/artwork/cut-of-meat.webp';
-import dango from '../../assets/artwork/dango.webp';
-import doughnut from '../../assets/artwork/doughnut.webp';
 import dumpling from '../../assets/artwork/dumpling.webp';
 import earOfCorn from '../../assets/artwork/ear-of-corn.webp';
 import egg from '../../assets/artwork/egg.webp';
 import eggplant from '../../assets/artwork/eggplant.webp';
 import falafel from '../../assets/artwork/falafel.webp';
 import fish from '../../assets/artwork/fish.webp';
-import fishCakeWithSwirl from '../../assets/artwork/fish-cake-with-swirl.webp';
 import flatbread from '../../assets/artwork/flatbread.webp';
-import fondue from '../../assets/artwork/fondue.webp';
-import forkAndKnife from '../../assets/artwork/fork-and-knife.webp';
 import forkAndKnifeWithPlate from '../../assets/artwork/fork-and-knife-with-plate.webp';
-import fortuneCookie from '../../assets/artwork/fortune-cookie.webp';
 import frenchFries from '../../assets/artwork/french-fries.webp';
 import friedShrimp from '../../assets/artwork/fried-shrimp.webp';
 import garlic from '../../assets/artwork/garlic.webp';
@@ -77,13 +63,9 @@ import kitchenKnife from '../../assets/artwork/kitchen-knife.webp';
 import kiwiFruit from '../../assets/artwork/kiwi-fruit.webp';
 import leafyGreen from '../../assets/artwork/leafy-green.webp';
 import lemon from '../../assets/artwork/lemon.webp';
-import lobster from '../../assets/artwork/lobster.webp';
-import lollipop from '../../assets/artwork/lollipop.webp';
 import mango from '../../assets/artwork/mango.webp';
-import mate from '../../assets/artwork/mate.webp';
 import meatOnBone from '../../assets/artwork/meat-on-bone.webp';
 import melon from '../../assets/artwork/melon.webp';
-import moonCake from '../../assets/artwork/moon-cake.webp';
 import mushroom from '../../assets/artwork/mushroom.webp';
 import oden from '../../assets/artwork/oden.webp';
 import olive from '../../assets/artwork/olive.webp';
@@ -111,54 +93,41 @@ import sake from '../../assets/artwork/sake.webp';
 import salt from '../../assets/artwork/salt.webp';
 import sandwich from '../../assets/artwork/sandwich.webp';
 import shallowPanOfFood from '../../assets/artwork/shallow-pan-of-food.webp';
-import shavedIce from '../../assets/artwork/shaved-ice.webp';
 import sheafOfRice from '../../assets/artwork/sheaf-of-rice.webp';
 import shortcake from '../../assets/artwork/shortcake.webp';
 import shrimp from '../../assets/artwork/shrimp.webp';
 import softIceCream from '../../assets/artwork/soft-ice-cream.webp';
 import spaghetti from '../../assets/artwork/spaghetti.webp';
-import spoon from '../../assets/artwork/spoon.webp';
-import squid from '../../assets/artwork/squid.webp';
 import steamingBowl from '../../assets/artwork/steaming-bowl.webp';
 import strawberry from '../../assets/artwork/strawberry.webp';
 import stuffedFlatbread from '../../assets/artwork/stuffed-flatbread.webp';
 import sushi from '../../assets/artwork/sushi.webp';
 import taco from '../../assets/artwork/taco.webp';
-import takeoutBox from '../../assets/artwork/takeout-box.webp';
-import tamale from '../../assets/artwork/tamale.webp';
 import tangerine from '../../assets/artwork/tangerine.webp';
-import teacupWithoutHandle from '../../assets/artwork/teacup-without-handle.webp';
-import teapot from '../../assets/artwork/teapot.webp';
 import tomato from '../../assets/artwork/tomato.webp';
 import tropicalDrink from '../../assets/artwork/tropical-drink.webp';
-import tumblerGlass from '../../assets/artwork/tumbler-glass.webp';
 import waffle from '../../assets/artwork/waffle.webp';
 import watermelon from '../../assets/artwork/watermelon.webp';
-import wineGlass from '../../assets/artwork/wine-glass.webp';
 
 export const FOOD_IMAGES = {
   amphora,
   avocado,
-  'baby-bottle': babyBottle,
   bacon,
   bagel,
   'baguette-bread': baguetteBread,
   banana,
   beans,
-  'beer-mug': beerMug,
   'bell-pepper': bellPepper,
   'bento-box': bentoBox,
   'beverage-box': beverageBox,
   'birthday-cake': birthdayCake,
   blueberries,
-  'bottle-with-popping-cork': bottleWithPoppingCork,
   'bowl-with-spoon': bowlWithSpoon,
   bread,
   broccoli,
   'bubble-tea': bubbleTea,
   burrito,
   butter,
-  candy,
   'canned-food': cannedFood,
   carrot,
   'cheese-wedge': cheeseWedge,
@@ -166,14 +135,10 @@ export const FOOD_IMAGES = {
   chestnut,
   'chocolate-bar': chocolateBar,
   chopsticks,
-  'clinking-beer-mugs': clinkingBeerMugs,
-  'clinking-glasses': clinkingGlasses,
-  'cocktail-glass': cocktailGlass,
   coconut,
   'cooked-rice': cookedRice,
   cookie,
   cooking,
-  crab,
   croissant,
   cucumber,
   'cup-with-straw': cupWithStraw,
@@ -181,20 +146,14 @@ export const FOOD_IMAGES = {
   'curry-rice': curryRice,
   custard,
   'cut-of-meat': cutOfMeat,
-  dango,
-  doughnut,
   dumpling,
   'ear-of-corn': earOfCorn,
   egg,
   eggplant,
   falafel,
   fish,
-  'fish-cake-with-swirl': fishCakeWithSwirl,
   flatbread,
-  fondue,
-  'fork-and-knife': forkAndKnife,
   'fork-and-knife-with-plate': forkAndKnifeWithPlate,
-  'fortune-cookie': fortuneCookie,
   'french-fries': frenchFries,
   'fried-shrimp': friedShrimp,
   garlic,
@@ -216,13 +175,9 @@ export const FOOD_IMAGES = {
   'kiwi-fruit': kiwiFruit,
   'leafy-green': leafyGreen,
   lemon,
-  lobster,
-  lollipop,
   mango,
-  mate,
   'meat-on-bone': meatOnBone,
   melon,
-  'moon-cake': moonCake,
   mushroom,
   oden,
   olive,
@@ -250,28 +205,19 @@ export const FOOD_IMAGES = {
   salt,
   sandwich,
   'shallow-pan-of-food': shallowPanOfFood,
-  'shaved-ice': shavedIce,
   'sheaf-of-rice': sheafOfRice,
   shortcake,
   shrimp,
   'soft-ice-cream': softIceCream,
   spaghetti,
-  spoon,
-  squid,
   'steaming-bowl': steamingBowl,
   strawberry,
   'stuffed-flatbread': stuffedFlatbread,
   sushi,
   taco,
-  'takeout-box': takeoutBox,
-  tamale,
   tangerine,
-  'teacup-without-handle': teacupWithoutHandle,
-  teapot,
   tomato,
   'tropical-drink': tropicalDrink,
-  'tumbler-glass': tumblerGlass,
   waffle,
   watermelon,
-  'wine-glass': wineGlass,
 };

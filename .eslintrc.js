@@ -45,7 +45,7 @@ module.exports = {
     },
     {
       files: ['*.mjs', '*.mts'],
-      parser: '@typescript-eslint/parser',
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
       env: { node: true, es2022: true },
     },
   ],

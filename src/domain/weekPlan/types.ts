@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { localDateSchema, timestampSchema } from '../common/dates';
 import { macrosSchema } from '../common/macros';
 import { recipeSchema } from '../meals/types';
+import { profileSchema } from '../profile/types';
 
 const dayIndexSchema = z.int().min(0).max(6);
 
@@ -62,7 +63,7 @@ export const weekPlanSchema = z.object({
   supersededDayIndexes: z.array(dayIndexSchema),
   /** The targets, currency and store at import time. Later changes do not affect this plan. */
   targets: macrosSchema.extend({ id: z.string() }),
-  currency: z.string(),
+  currency: profileSchema.shape.currency,
   storeName: z.string(),
   /** The reply as it was pasted. Empty for a repeated week. */
   rawJson: z.string(),

@@ -12,6 +12,8 @@ import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { IngredientSuggestions } from './IngredientSuggestions';
 import type { MealForm } from './useMealForm';
 
+const MAXIMUM_NAME_LENGTH = 200;
+
 const GRAMS_INPUT_WIDTH = 44;
 
 interface IngredientRowProps extends Pick<MealForm, 'dispatch' | 'registerInput'> {
@@ -86,6 +88,7 @@ export const IngredientRow = memo(function IngredientRowView(props: IngredientRo
         label={`Ingredient ${rowNumber}`}
         placeholder="Ingredient"
         autoFocus={autoFocus}
+        maxLength={MAXIMUM_NAME_LENGTH}
         autoCorrect={false}
         enterKeyHint="next"
         value={row.name}

@@ -8,6 +8,8 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import type { StepInput } from '../../domain/meals/mealFormValues';
 import type { MealForm } from './useMealForm';
 
+const MAXIMUM_STEP_LENGTH = 2000;
+
 interface StepRowProps extends Pick<MealForm, 'dispatch'> {
   row: StepInput;
   /** One-based. */
@@ -54,6 +56,7 @@ export const StepRow = memo(function StepRowView(props: StepRowProps) {
       label={`Step ${rowNumber}`}
       placeholder="What to do, how hot and for how long"
       autoFocus={autoFocus}
+      maxLength={MAXIMUM_STEP_LENGTH}
       value={row.text}
       onChangeText={text => dispatch({ type: 'stepChanged', key: row.key, text })}
       trailing={buttons}

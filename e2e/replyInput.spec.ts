@@ -98,3 +98,12 @@ test('the fix request is not joined as the rest', async ({ page }) => {
   await pressButton(page, 'Paste the rest');
   await expect(page.getByText('The rest is not on the clipboard yet')).toBeVisible();
 });
+
+test('the fix request scrolls into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await validateReply(
+    page,
+    buildReply(week => week.days.pop()),
+  );
+  await expect(page.getByRole('button', { name: 'Copy a fix request' })).toBeInViewport();
+});

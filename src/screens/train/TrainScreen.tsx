@@ -1,11 +1,9 @@
-import { useCallback, useRef, useState } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { SPACING } from '../../constants/layout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useScrollToOffset } from '../../hooks/useScrollToOffset';
 import { useServices } from '../../hooks/useServices';
 import {
   selectCurrentSession,
@@ -31,8 +29,7 @@ export function TrainScreen() {
   const latestLog = useAppSelector(selectLatestLog);
   const [restEndTime, setRestEndTime] = useState<number | null>(null);
   const [finishedSessionId, setFinishedSessionId] = useState<string | null>(null);
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const isMotionReduced = useReducedMotion();
+  const { scrollViewRef, scrollToOffset } = useScrollToOffset();
   const isLogging = status === 'due' || status === 'inProgress';
 
   const setRestSeconds = useCallback(
@@ -40,10 +37,6 @@ export function TrainScreen() {
       setRestEndTime(seconds > 0 ? clock.getNow().getTime() + seconds * 1000 : null),
     [clock],
   );
-
-  function scrollToExercise(offsetY: number) {
-    scrollViewRef.current?.scrollTo({ y: offsetY - SPACING.small, animated: !isMotionReduced });
-  }
 
   function finishSession() {
     haptics.play('success');
@@ -62,7 +55,7 @@ export function TrainScreen() {
           <>
             <WeekCard title={session.name} week={session.position.week} />
             <SessionNotices session={session} />
-            <ExerciseList session={session} onRest={setRestSeconds} onExpanded={scrollToExercise} />
+            <ExerciseList session={session} onRest={setRestSeconds} onExpanded={scrollToOffset} />
           </>
         )}
         {status === 'due' && (

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../components/Screen';
 import { StepFrame } from '../../components/StepFrame';
 import { WIZARD_STEPS, type WizardStep } from '../../domain/wizard/types';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { stepChanged } from '../../store/wizard/wizardSlice';
 
-interface WizardFrameProps {
+interface WizardFrameProps extends Omit<ScreenProps, 'header'> {
   step: WizardStep;
-  footer: ReactNode;
-  isScrollable?: boolean;
-  children: ReactNode;
 }
 
 /** Closing keeps the draft, so it asks no question. */

@@ -1,7 +1,8 @@
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { StepTitle } from '../../../components/StepFrame';
+import { useScrollToOffset } from '../../../hooks/useScrollToOffset';
 import { WizardFrame } from '../WizardFrame';
 import { ReplyBox } from './ReplyBox';
 import { ReplyErrorCard } from './ReplyErrorCard';
@@ -9,6 +10,7 @@ import { useReplyInput } from './useReplyInput';
 
 export function PasteStep() {
   const input = useReplyInput();
+  const { scrollViewRef, scrollToOffset } = useScrollToOffset();
   const hasErrors = input.errors.length > 0;
 
   const footer = (
@@ -25,7 +27,7 @@ export function PasteStep() {
   );
 
   return (
-    <WizardFrame step="paste" footer={footer}>
+    <WizardFrame step="paste" footer={footer} scrollViewRef={scrollViewRef}>
       <StepTitle title="Paste the reply">All of it is fine, chat text included.</StepTitle>
       <Row gap={10} align="stretch">
         <Button
@@ -53,11 +55,13 @@ export function PasteStep() {
         onClear={input.clearText}
       />
       {hasErrors && (
-        <ReplyErrorCard
-          errors={input.errors}
-          onCopyFixRequest={input.copyFixRequest}
-          onPasteRest={input.pasteRest}
-        />
+        <Column onLayout={event => scrollToOffset(event.nativeEvent.layout.y)}>
+          <ReplyErrorCard
+            errors={input.errors}
+            onCopyFixRequest={input.copyFixRequest}
+            onPasteRest={input.pasteRest}
+          />
+        </Column>
       )}
     </WizardFrame>
   );

@@ -58,8 +58,8 @@ RULES
 1. Exactly 7 days, day 1 first, ${MINIMUM_MEALS_PER_DAY}-${MAXIMUM_MEALS_PER_DAY} meals each, in the order I eat them. Write every day out; never abbreviate.
 2. kcal, proteinG, carbsG, fatG and grams describe ONE serving. "servings" is how many I eat at that meal, from 0.5 to 2 in steps of 0.25. A day's total is the sum of kcal x servings; check it for each day.
 3. Build the week from my meals and use as many of them as fit. Keep their exact names and figures, and give them "ingredients":[] and "steps":[] because my app already has them. Add or change a meal only if the targets need it: give it a new name, and write its ingredients and steps the first time it appears.
-4. "shopping" covers every ingredient for the whole week, under my ingredient names, in pack sizes my store sells, in the order I would walk its aisles. "price" is the estimated total for that line, at most ${getPriceLimit(profile.currency)}.
-5. "prep" does the week's cooking in one session, in order, with amounts. Start a step with "Meanwhile," when it runs during the step before it. Freeze cooked portions for days 4 to 7.
+4. "shopping" covers every ingredient for the whole week, named in English as the shelf would, in pack sizes my store sells, in the order I would walk its aisles. "price" is the estimated total for that line, at most ${getPriceLimit(profile.currency)}.
+5. "prep" does the week's cooking in one session of about 2 hours, in order, in short steps with amounts. Leave meals that take under 15 minutes to be made on the day. Start a step with "Meanwhile," when it runs during the step before it. Freeze cooked portions for days 4 to 7.
 6. Numbers are plain numbers, without units. No comments.
 
 Reply with JSON only, in one code block, without indentation, in this schema:

@@ -1,4 +1,10 @@
-import { addDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '../src/domain/common/dates';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekday,
+  getYear,
+  type LocalDate,
+} from '../src/domain/common/dates';
 import { roundToDecimals } from '../src/domain/common/numbers';
 import { CATALOGUE_MEALS } from '../src/domain/meals/catalogue';
 import { isCutDue, PHASE_DIRECTION } from '../src/domain/route/phases';
@@ -10,7 +16,7 @@ import { selectProfile } from '../src/store/profile/profileSlice';
 import { reminderChanged } from '../src/store/reminders/remindersSlice';
 import type { RootState } from '../src/store/rootReducer';
 import { targetChangesSeen } from '../src/store/route/routeSlice';
-import { selectActivePhase, selectCurrentTargets } from '../src/store/route/selectors';
+import { selectCurrentPhase, selectCurrentTargets } from '../src/store/route/selectors';
 import { completeOnboarding, startCut } from '../src/store/route/thunks';
 import { refreshDay } from '../src/store/today/refreshDay';
 import { togglePrepStep, toggleShoppingItem } from '../src/store/weekPlans/checklistThunks';
@@ -94,7 +100,7 @@ export function buildHistory(weekCount: number, today: LocalDate = '2027-01-11')
   const startDate = addDays(today, -lastDayIndex);
   const services = createFakeServices(`${startDate}T09:00`);
   const store = createAppStore(services);
-  const birthYear = Number(startDate.slice(0, 4)) - 25;
+  const birthYear = getYear(startDate) - 25;
   const profile = buildProfile({ birthYear, createdAt: `${startDate}T09:00:00.000Z` });
   store.dispatch(completeOnboarding(profile, START_WEIGHT_KG));
   store.dispatch(mealsAdded([buildMeal({ createdAt: profile.createdAt })]));
@@ -110,7 +116,7 @@ export function buildHistory(weekCount: number, today: LocalDate = '2027-01-11')
       store.dispatch(startCut(4));
     }
     if (dayIndex > 0) {
-      const { type, weeklyRatePct } = selectActivePhase(store.getState());
+      const { type, weeklyRatePct } = selectCurrentPhase(store.getState());
       weightKg *= 1 + (PHASE_DIRECTION[type] * weeklyRatePct) / 100 / DAYS_PER_WEEK;
       const scaleKg = roundToDecimals(weightKg + (random() - 0.5) * 0.8, 1);
       store.dispatch(saveWeighIn({ date, weightKg: scaleKg }));

@@ -3,6 +3,7 @@ import { roundToDecimals, roundToStep, sumBy } from '../src/domain/common/number
 import { CATALOGUE_MEALS } from '../src/domain/meals/catalogue';
 import type { Meal, MealType } from '../src/domain/meals/types';
 import type { ImportedWeek } from '../src/domain/reply/types';
+import { SERVINGS_STEP } from '../src/domain/weekPlan/plannedMeals';
 import { buildImportedWeek } from './buildImportedWeek';
 
 /** Returns a number from 0 up to 1. */
@@ -11,7 +12,7 @@ export type Random = () => number;
 const DAY_MEAL_TYPES: MealType[] = ['breakfast', 'lunch', 'shake', 'dinner'];
 const SIDE_DISHES = ['garlic bread', 'slaw', 'avocado', 'feta', 'pesto', 'flatbread', 'cashews'];
 
-export interface HistoryWeek extends Pick<ImportedWeek, 'shopping' | 'prep'> {
+interface HistoryWeek extends Pick<ImportedWeek, 'shopping' | 'prep'> {
   /** The meals that the assistant invented for this week. */
   importedMeals: Meal[];
   days: { meal: Meal; servings: number }[][];
@@ -79,7 +80,7 @@ export function buildHistoryWeek(
   });
   const days = Array.from({ length: 7 }, (_, dayIndex) => {
     const meals = rotations.map(rotation => rotation[dayIndex % rotation.length]!);
-    const servings = roundToStep(targetKcal / sumBy(meals, meal => meal.kcal), 0.25);
+    const servings = roundToStep(targetKcal / sumBy(meals, meal => meal.kcal), SERVINGS_STEP);
     return meals.map(meal => ({ meal, servings }));
   });
   const { prep } = buildImportedWeek();

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../src/domain/common/dates';
 import type { Profile } from '../src/domain/profile/types';
 import { selectProfile } from '../src/store/profile/profileSlice';
-import { selectActivePhase, selectCurrentTargets } from '../src/store/route/selectors';
+import { selectCurrentPhase, selectCurrentTargets } from '../src/store/route/selectors';
 import { saveWeighIn } from '../src/store/weighIns/thunks';
 import { createOnboardedStore } from './createOnboardedStore';
 
@@ -38,7 +38,7 @@ export function createBodyScenario(options: BodyScenarioOptions = {}) {
     saveWeight,
     logWeights,
     getRoute: () => store.getState().route,
-    getPhase: () => selectActivePhase(store.getState()),
+    getPhase: () => selectCurrentPhase(store.getState()),
     getTargets: () => selectCurrentTargets(store.getState()),
   };
 }

@@ -1,4 +1,9 @@
-import { addDays, getWeekday, MONDAY, type LocalDate } from '../../src/domain/common/dates';
+import {
+  addDays,
+  countDaysUntilWeekday,
+  MONDAY,
+  type LocalDate,
+} from '../../src/domain/common/dates';
 import { roundToDecimals } from '../../src/domain/common/numbers';
 import { isCutDue } from '../../src/domain/route/phases';
 import { MINIMUM_CUT_WEEK_COUNT } from '../../src/domain/route/planRoute';
@@ -37,7 +42,7 @@ function followRoute(
   for (const dayIndex of listDays(1, elapsedDays)) {
     weightKg += calculatePlannedWeeklyKg(scenario.getPhase(), weightKg) / 7;
     // Launching only on Mondays, with backdated weigh-ins, keeps ten years quick to build.
-    const daysUntilMonday = (MONDAY - getWeekday(scenario.getDate(dayIndex)) + 7) % 7;
+    const daysUntilMonday = countDaysUntilWeekday(scenario.getDate(dayIndex), MONDAY);
     scenario.openApp(Math.min(dayIndex + daysUntilMonday, elapsedDays));
     if (isWeighInDay(dayIndex)) {
       scenario.saveWeight(dayIndex, roundToDecimals(weightKg + drawNoise(), 1));

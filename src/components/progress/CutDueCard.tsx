@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { SPACING } from '../../constants/layout';
+import { formatNearDate } from '../../domain/common/formatDate';
 import { formatCount } from '../../domain/common/formatNumber';
-import { formatNearDate } from '../../domain/common/formatNearDate';
 import {
   createTimedCut,
   MAXIMUM_CUT_WEEK_COUNT,

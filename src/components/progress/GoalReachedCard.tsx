@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatNumber } from '../../domain/common/formatNumber';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { goalCardDismissed } from '../../store/route/routeSlice';
-import { selectActivePhase } from '../../store/route/selectors';
+import { selectCurrentPhase } from '../../store/route/selectors';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Row } from '../Stack';
@@ -10,7 +10,7 @@ import { Row } from '../Stack';
 export function GoalReachedCard() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { targetWeightKg } = useAppSelector(selectActivePhase);
+  const { targetWeightKg } = useAppSelector(selectCurrentPhase);
   return (
     <EmptyState
       images={['trophy', 'party-popper', 'sparkles']}

@@ -1,12 +1,12 @@
 import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/common/dates';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectActivePhase } from '../../store/route/selectors';
+import { selectCurrentPhase } from '../../store/route/selectors';
 import { selectToday } from '../../store/today/todaySlice';
 import { Badge } from '../Badge';
 import { PHASE_APPEARANCE } from './phaseAppearance';
 
 export function PhaseBadge() {
-  const { type, status, startDate } = useAppSelector(selectActivePhase);
+  const { type, status, startDate } = useAppSelector(selectCurrentPhase);
   const today = useAppSelector(selectToday);
   const { label, icon } = PHASE_APPEARANCE[type];
   if (status === 'done') {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ImageName } from '../../constants/images';
 import { SPACING } from '../../constants/layout';
 import {
-  formatLineup,
+  formatExerciseSummary,
   formatSetProgress,
   formatUpcomingDay,
 } from '../../domain/training/formatTraining';
@@ -44,7 +44,7 @@ function useWorkoutText(status: DayStatus, session: Session | null) {
   }
   if (status === 'due') {
     const overline = session.isDeload ? 'Today’s deload' : 'Today’s workout';
-    return { overline, title: session.name, subtitle: formatLineup(session) };
+    return { overline, title: session.name, subtitle: formatExerciseSummary(session) };
   }
   if (status === 'inProgress') {
     return { overline: 'In progress', title: session.name, subtitle: formatSetProgress(session) };

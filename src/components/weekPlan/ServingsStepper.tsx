@@ -1,10 +1,9 @@
 import { formatServings } from '../../domain/common/formatNumber';
 import { MAXIMUM_SERVINGS } from '../../domain/reply/limits';
+import { SERVINGS_STEP } from '../../domain/weekPlan/plannedMeals';
 import { AppText } from '../AppText';
 import { Row } from '../Stack';
 import { Stepper } from '../Stepper';
-
-const SERVINGS_STEP = 0.25;
 
 interface ServingsStepperProps {
   servings: number;

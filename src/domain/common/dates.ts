@@ -37,12 +37,34 @@ export function getWeekday(date: LocalDate): Weekday {
   return new Date(date).getUTCDay();
 }
 
+/** Returns 0 to 6: the days from `date` to the first `weekday` on or after it. */
+export function countDaysUntilWeekday(date: LocalDate, weekday: Weekday): number {
+  return (weekday - getWeekday(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 export function getMondayOnOrBefore(date: LocalDate): LocalDate {
   return addDays(date, -((getWeekday(date) - MONDAY + DAYS_PER_WEEK) % DAYS_PER_WEEK));
 }
 
+export function getWeekEnd(weekStart: LocalDate): LocalDate {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
+/** Returns the first day of the earliest 7-day period that includes `date`. */
+export function getEarliestWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, 1 - DAYS_PER_WEEK);
+}
+
+export function listWeekDates(startDate: LocalDate): LocalDate[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, offset) => addDays(startDate, offset));
+}
+
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
+}
+
+export function calculateAge(birthYear: number, date: LocalDate): number {
+  return getYear(date) - birthYear;
 }
 
 export function toLocalDate(instant: Date): LocalDate {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { addDays, DAYS_PER_WEEK, toLocalNoon, type LocalDate } from './dates';
+import { getWeekEnd, getYear, toLocalNoon, type LocalDate } from './dates';
 
 const DATE_PATTERNS = {
   weekday: 'EEEE',
@@ -14,7 +14,7 @@ const DATE_PATTERNS = {
   shortMonthYear: 'MMM yyyy',
 } as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 export function formatDate(date: LocalDate, style: DateStyle = 'shortWeekdayDayMonth'): string {
   return format(toLocalNoon(date), DATE_PATTERNS[style]);
@@ -22,9 +22,15 @@ export function formatDate(date: LocalDate, style: DateStyle = 'shortWeekdayDayM
 
 /** Returns `18 – 24 January`, or `29 Jan – 4 Feb` for a week that spans two months. */
 export function formatWeekRange(weekStart: LocalDate): string {
-  const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
+  const weekEnd = getWeekEnd(weekStart);
   const isOneMonth = weekStart.slice(0, 7) === weekEnd.slice(0, 7);
   return isOneMonth
     ? `${formatDate(weekStart, 'day')} – ${formatDate(weekEnd, 'dayMonth')}`
     : `${formatDate(weekStart, 'shortDayMonth')} – ${formatDate(weekEnd, 'shortDayMonth')}`;
+}
+
+/** Omits the year if it is the year of `referenceDate`. */
+export function formatNearDate(date: LocalDate, referenceDate: LocalDate): string {
+  const isSameYear = getYear(date) === getYear(referenceDate);
+  return formatDate(date, isSameYear ? 'shortDayMonth' : 'dayMonthYear');
 }

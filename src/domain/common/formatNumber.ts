@@ -21,6 +21,14 @@ export function formatKcal(kcal: number): string {
   return `${formatNumber(kcal)} kcal`;
 }
 
+export function formatKg(weightKg: number): string {
+  return `${formatNumber(weightKg, 2)} kg`;
+}
+
+export function formatSignedKg(weightKg: number): string {
+  return `${formatSignedNumber(weightKg, 2)} kg`;
+}
+
 /** Returns `1 meal` or `31 meals`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;

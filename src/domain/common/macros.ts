@@ -9,7 +9,13 @@ export const macrosSchema = z.object({
 });
 export type Macros = z.infer<typeof macrosSchema>;
 
+const MACRO_KEYS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
+
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 } as const;
+
+export function haveSameMacros(first: Macros, second: Macros): boolean {
+  return MACRO_KEYS.every(key => first[key] === second[key]);
+}
 
 export function scaleMacros(macros: Macros, factor: number): Macros {
   return {

@@ -1,4 +1,5 @@
 import currencies from '../../data/currencies.json';
+import { sumBy } from './numbers';
 
 export interface Currency {
   /** ISO 4217 code. */
@@ -29,7 +30,7 @@ export function getPriceLimit(currencyCode: string): number {
 /** Adds in minor units, so the total equals the sum of the displayed prices. */
 export function sumPrices(prices: readonly number[], currencyCode: string): number {
   const factor = 10 ** getCurrency(currencyCode).decimalCount;
-  return prices.reduce((total, price) => total + Math.round(price * factor), 0) / factor;
+  return sumBy(prices, price => Math.round(price * factor)) / factor;
 }
 
 function createMoneyFormat(currencyCode: string): Intl.NumberFormat {

@@ -15,3 +15,8 @@ export function roundToStep(value: number, step: number): number {
   // The second rounding removes the binary error of steps such as 0.1.
   return roundToDecimals(Math.round(value / step) * step, 6);
 }
+
+/** Rounds down, so that a `ratio` under a threshold such as 80% never reads as that threshold. */
+export function toWholePercent(ratio: number): number {
+  return Math.floor(roundToDecimals(ratio * 100, 6));
+}

@@ -1,6 +1,6 @@
-import { calculateKcalFromMacros, sumMacros, type Macros } from '../common/macros';
+import { calculateKcalFromMacros, type Macros } from '../common/macros';
 import type { Recipe } from '../meals/types';
-import { calculatePortionMacros, type Portion } from '../weekPlan/plannedMeals';
+import { sumPortions, type Portion } from '../weekPlan/plannedMeals';
 
 const KCAL_TOLERANCE = 0.1;
 const PROTEIN_SHORTFALL_TOLERANCE = 0.15;
@@ -13,10 +13,6 @@ export interface DayCheck {
   kcalDeviation: number;
   isKcalOff: boolean;
   isProteinShort: boolean;
-}
-
-export function sumPortions(portions: readonly Portion[]): Macros {
-  return sumMacros(portions.map(calculatePortionMacros));
 }
 
 export function checkDays(days: readonly Portion[][], targets: Macros): DayCheck[] {

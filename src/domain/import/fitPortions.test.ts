@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildPortion } from '../../../test/buildPortion';
-import { sumPortions } from './checkWeek';
+import { sumPortions } from '../weekPlan/plannedMeals';
 import { fitPortions } from './fitPortions';
 
 const TARGETS = { kcal: 2870, proteinG: 130, carbsG: 444, fatG: 64 };

@@ -1,18 +1,17 @@
 import type { Macros } from '../common/macros';
-import { roundToDecimals, sumBy } from '../common/numbers';
+import { roundToDecimals } from '../common/numbers';
 import { MAXIMUM_SERVINGS } from '../reply/limits';
-import type { Portion } from '../weekPlan/plannedMeals';
+import { SERVINGS_STEP, sumPortions, type Portion } from '../weekPlan/plannedMeals';
 import { checkDays } from './checkWeek';
 
-const SERVING_STEP = 0.25;
 const FIT_TOLERANCE = 0.05;
 
 /** Returns every version of `portions` in which one meal is one step larger or smaller. */
 function listSingleSteps(portions: Portion[]): Portion[][] {
   return portions.flatMap((portion, index) =>
-    [SERVING_STEP, -SERVING_STEP]
+    [SERVINGS_STEP, -SERVINGS_STEP]
       .map(step => roundToDecimals(portion.servings + step, 6))
-      .filter(servings => servings >= SERVING_STEP && servings <= MAXIMUM_SERVINGS)
+      .filter(servings => servings >= SERVINGS_STEP && servings <= MAXIMUM_SERVINGS)
       .map(servings =>
         portions.map((other, otherIndex) =>
           otherIndex === index ? { ...portion, servings } : other,
@@ -27,24 +26,23 @@ function listSingleSteps(portions: Portion[]): Portion[][] {
  * cannot get within tolerance is left as close as it came.
  */
 function fitDay(portions: Portion[], targetKcal: number, originalPortions = portions): Portion[] {
-  const getMiss = (candidate: Portion[]) =>
-    Math.abs(sumBy(candidate, ({ recipe, servings }) => recipe.kcal * servings) - targetKcal);
+  const getKcalError = (candidate: Portion[]) => Math.abs(sumPortions(candidate).kcal - targetKcal);
   const getLargestChange = (candidate: Portion[]) =>
     Math.max(
       ...candidate.map(({ servings }, index) =>
         Math.abs(servings - originalPortions[index]!.servings),
       ),
     );
-  const isCloser = (candidate: Portion[]) => getMiss(candidate) < getMiss(portions);
+  const isCloser = (candidate: Portion[]) => getKcalError(candidate) < getKcalError(portions);
 
   const singleSteps = listSingleSteps(portions);
   // When every single step overshoots, one meal up and another down can still get closer.
   const steps = singleSteps.some(isCloser) ? singleSteps : singleSteps.flatMap(listSingleSteps);
   const candidates = steps
     .filter(isCloser)
-    .sort((first, second) => getMiss(first) - getMiss(second));
+    .sort((first, second) => getKcalError(first) - getKcalError(second));
   const [fittingPortions] = candidates
-    .filter(candidate => getMiss(candidate) <= targetKcal * FIT_TOLERANCE)
+    .filter(candidate => getKcalError(candidate) <= targetKcal * FIT_TOLERANCE)
     .sort((first, second) => getLargestChange(first) - getLargestChange(second));
   const [closestPortions] = candidates;
   return (

@@ -4,14 +4,14 @@ import type { Meal, Recipe } from '../meals/types';
 import type { ImportedMeal, ImportedWeek } from '../reply/types';
 import { toPlannedRecipe, type Portion } from '../weekPlan/plannedMeals';
 
-export interface MealLibrary {
+interface MealLibrary {
   /** The wizard's selection. */
   selectedMeals: readonly Meal[];
   /** Newest first. */
   allMeals: readonly Meal[];
 }
 
-export interface ResolvedReply {
+interface ResolvedReply {
   days: Portion[][];
   /** The meals that are not in the library yet. */
   newMeals: Meal[];

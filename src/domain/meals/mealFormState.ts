@@ -1,9 +1,9 @@
+import { haveSameMacros } from '../common/macros';
 import { calculateFormMacros, getMacroInputs, toMacroInputs } from './mealFormMacros';
 import {
   formatNumberInput,
   getNextRowKey,
   isBlankIngredient,
-  MACRO_KEYS,
   type IngredientInput,
   type MacroKey,
   type MealFormValues,
@@ -48,7 +48,7 @@ export function createMealFormValues(meal?: Meal): MealFormValues {
     grams: formatNumberInput(grams),
   }));
   const { macros } = calculateFormMacros(ingredients);
-  const isCalculated = MACRO_KEYS.every(key => macros?.[key] === meal[key]);
+  const isCalculated = macros !== null && haveSameMacros(macros, meal);
   return {
     name: meal.name,
     type: meal.type,

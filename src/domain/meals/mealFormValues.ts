@@ -2,7 +2,6 @@ import type { Macros } from '../common/macros';
 import { roundToDecimals } from '../common/numbers';
 import type { MealType } from './types';
 
-export const MACRO_KEYS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
 export type MacroKey = keyof Macros;
 export type MacroInputs = Record<MacroKey, string>;
 

@@ -1,10 +1,9 @@
 import { parseNumberInput, type NumberInputRule } from '../common/parseNumberInput';
 import { MAXIMUM_MEAL_KCAL } from '../reply/limits';
-import { DEFAULT_AISLE } from '../weekPlan/shoppingSummary';
 import { findCatalogueIngredient } from './ingredientLookup';
 import { getMacroInputs, INGREDIENT_GRAMS_RULE } from './mealFormMacros';
 import { isBlankIngredient, mapMacros, type MacroKey, type MealFormValues } from './mealFormValues';
-import type { Ingredient, Meal } from './types';
+import { DEFAULT_AISLE, type Ingredient, type Meal } from './types';
 
 /** The part of a meal that the form sets. */
 export type MealContent = Omit<Meal, 'id' | 'source' | 'createdAt'>;

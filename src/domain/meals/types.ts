@@ -5,6 +5,8 @@ import { macrosSchema } from '../common/macros';
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack', 'shake'] as const;
 export type MealType = (typeof MEAL_TYPES)[number];
 
+export const DEFAULT_AISLE = 'Other';
+
 const ingredientSchema = z.object({
   name: z.string(),
   grams: z.number().nonnegative(),

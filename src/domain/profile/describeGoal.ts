@@ -1,5 +1,5 @@
 import { formatDate } from '../common/formatDate';
-import { formatNumber } from '../common/formatNumber';
+import { formatKg } from '../common/formatNumber';
 import type { GoalInput } from '../route/limits';
 import { getGoalDate } from '../route/phases';
 import type { Phase } from '../route/types';
@@ -10,7 +10,7 @@ export function describeGoal(
   phases: readonly Phase[],
 ): { title: string; detail: string } {
   const changeKg = goal.goalWeightKg - goal.weightKg;
-  const amount = `${formatNumber(Math.abs(changeKg), 2)} kg`;
+  const amount = formatKg(Math.abs(changeKg));
   if (phases.length === 1) {
     return { title: 'Stay where you are', detail: 'You’ll eat to hold your weight.' };
   }

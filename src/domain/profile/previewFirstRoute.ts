@@ -1,10 +1,9 @@
-import type { LocalDate } from '../common/dates';
+import { calculateAge, type LocalDate } from '../common/dates';
 import type { Macros } from '../common/macros';
 import { getCurrentPhase } from '../route/phases';
 import { planRoute } from '../route/planRoute';
 import type { Phase } from '../route/types';
 import { calculateTargets } from '../targets/calculateTargets';
-import { calculateAge } from '../targets/recordTargets';
 import type { ProfileAnswers } from './profileForm';
 
 export interface RoutePreview {

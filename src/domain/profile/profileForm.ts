@@ -1,7 +1,6 @@
-import { getYear, type LocalDate, type Weekday } from '../common/dates';
+import { calculateAge, getYear, type LocalDate, type Weekday } from '../common/dates';
 import { parseNumberInput, type InputResult } from '../common/parseNumberInput';
 import { AGE_RULE, getGoalError, HEIGHT_RULE, WEIGHT_RULE, type GoalInput } from '../route/limits';
-import { calculateAge } from '../targets/recordTargets';
 import type { Activity, Profile, Sex, TrainingDays } from './types';
 
 const MAXIMUM_STORE_NAME_LENGTH = 60;

@@ -10,7 +10,7 @@ export interface ReplyErrorGroup {
   otherPaths: string[];
 }
 
-export interface GroupedReplyErrors {
+interface GroupedReplyErrors {
   groups: ReplyErrorGroup[];
   /** The number of errors in the groups that were left out. */
   hiddenErrorCount: number;

@@ -23,7 +23,7 @@ export interface ReplyNotice {
   message: string;
 }
 
-export type ReplyErrorCode =
+type ReplyErrorCode =
   'truncated' | 'placeholder' | 'syntax' | 'no_json' | 'prompt_pasted' | 'too_large' | 'schema';
 
 export interface ReplyError {

@@ -1,6 +1,5 @@
 import { getYear, type LocalDate } from '../common/dates';
-import { formatDate } from '../common/formatDate';
-import { formatNearDate } from '../common/formatNearDate';
+import { formatDate, formatNearDate } from '../common/formatDate';
 import { formatNumber } from '../common/formatNumber';
 import { formatWeight, formatWeightValue } from '../weight/formatWeight';
 import type { Phase } from './types';

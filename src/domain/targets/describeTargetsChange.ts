@@ -1,12 +1,11 @@
 import { formatCount, formatList, formatSignedNumber } from '../common/formatNumber';
-import type { Macros } from '../common/macros';
+import { haveSameMacros, type Macros } from '../common/macros';
+import { toWholePercent } from '../common/numbers';
 import { capitalizeText } from '../common/text';
-import { toWholePercent } from '../common/toWholePercent';
 import { PHASE_DIRECTION } from '../route/phases';
 import type { PhaseType, Targets, TargetsReason } from '../route/types';
 import { formatWeight } from '../weight/formatWeight';
 import { SLOW_PACE_PCT } from './pace';
-import { haveSameMacros } from './recordTargets';
 
 type AdjustmentReason = Extract<TargetsReason, { kind: 'adjustment' }>;
 

@@ -1,19 +1,9 @@
-import { getYear, type LocalDate } from '../common/dates';
-import type { Macros } from '../common/macros';
+import { calculateAge } from '../common/dates';
+import { haveSameMacros, type Macros } from '../common/macros';
 import type { Profile } from '../profile/types';
 import { getCurrentPhase, sumAdjustmentKcal } from '../route/phases';
 import type { RouteContext, RouteState, TargetsReason } from '../route/types';
 import { calculateTargets } from './calculateTargets';
-
-const MACRO_KEYS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
-
-export function haveSameMacros(first: Macros, second: Macros): boolean {
-  return MACRO_KEYS.every(key => first[key] === second[key]);
-}
-
-export function calculateAge(birthYear: number, date: LocalDate): number {
-  return getYear(date) - birthYear;
-}
 
 /** Returns the formula at `route.formulaBasis` plus the current phase's adjustments. */
 export function calculateRouteTargets(route: RouteState, profile: Profile): Macros {

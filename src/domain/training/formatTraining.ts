@@ -1,20 +1,12 @@
 import { addDays, type LocalDate } from '../common/dates';
 import { formatDate } from '../common/formatDate';
-import { formatCount, formatNumber, formatSignedNumber } from '../common/formatNumber';
+import { formatCount, formatKg, formatNumber } from '../common/formatNumber';
 import type { TrainingDays } from '../profile/types';
 import type { LoadChange } from './loadChanges';
 import { countWeeksToDeload, getBlockIndex, PROGRAMS } from './programs';
 import { FAILURE_LIMIT } from './progression';
 import { countDoneSets, countSets } from './sets';
 import type { ExerciseLog, Session, SetLog } from './types';
-
-export function formatKg(weightKg: number): string {
-  return `${formatNumber(weightKg, 2)} kg`;
-}
-
-export function formatSignedKg(weightKg: number): string {
-  return `${formatSignedNumber(weightKg, 2)} kg`;
-}
 
 /** Returns `70 × 6`. */
 export function formatSet({ weightKg, reps }: Pick<SetLog, 'weightKg' | 'reps'>): string {
@@ -53,7 +45,7 @@ export function formatProgramName(daysPerWeek: TrainingDays): string {
 }
 
 /** Returns `Squat and 5 more lifts`. */
-export function formatLineup({ exercises }: Session): string {
+export function formatExerciseSummary({ exercises }: Session): string {
   return `${exercises[0]?.name} and ${formatCount(exercises.length - 1, 'more lift')}`;
 }
 

@@ -1,8 +1,8 @@
 import {
   addDays,
-  DAYS_PER_WEEK,
   getMondayOnOrBefore,
   getWeekday,
+  listWeekDates,
   type LocalDate,
   type Weekday,
 } from '../common/dates';
@@ -34,10 +34,6 @@ export function getDayStatus(input: DayStatusInput): DayStatus {
     return hasDoneSets(latestLog) ? 'finished' : 'skipped';
   }
   return input.trainingWeekdays.includes(getWeekday(today)) ? 'due' : 'rest';
-}
-
-function listWeekDates(startDate: LocalDate): LocalDate[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, offset) => addDays(startDate, offset));
 }
 
 /** Returns the first training day after `today`, or the next day if `trainingWeekdays` is empty. */

@@ -1,4 +1,11 @@
-import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getEarliestWeekStart,
+  getWeekEnd,
+  type LocalDate,
+} from '../common/dates';
 import {
   createPlannedMealId,
   isEaten,
@@ -6,7 +13,7 @@ import {
   normalizeMeals,
   resolveMeal,
 } from './plannedMeals';
-import { DAY_INDEXES, getWeekEnd, listEffectiveDays, type PlanDay } from './schedule';
+import { DAY_INDEXES, listEffectiveDays, type PlanDay } from './schedule';
 import { addManualItem } from './shopping';
 import type { WeekPlan } from './types';
 
@@ -19,7 +26,7 @@ function listOverlappedDays(plan: WeekPlan, weekStart: LocalDate): PlanDay[] {
 /** Returns the plans that would lose days to a plan starting on `weekStart`, earliest first. */
 export function findConflictingPlans(plans: readonly WeekPlan[], weekStart: LocalDate): WeekPlan[] {
   // The string comparison rules out almost all of a long history before any date arithmetic.
-  const earliestWeekStart = addDays(weekStart, 1 - DAYS_PER_WEEK);
+  const earliestWeekStart = getEarliestWeekStart(weekStart);
   return plans
     .filter(plan => plan.weekStart >= earliestWeekStart)
     .filter(plan => listOverlappedDays(plan, weekStart).length > 0)

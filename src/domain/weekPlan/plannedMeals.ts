@@ -3,6 +3,8 @@ import type { Meal } from '../meals/types';
 import { createUnusedId } from './ids';
 import { plannedRecipeSchema, type PlannedMeal, type PlannedRecipe, type WeekPlan } from './types';
 
+export const SERVINGS_STEP = 0.25;
+
 /** A recipe and the number of servings eaten in one slot. */
 export interface Portion {
   recipe: PlannedRecipe;
@@ -55,8 +57,12 @@ export function calculatePortionMacros({ recipe, servings }: Portion): Macros {
   return scaleMacros(recipe, servings);
 }
 
+export function sumPortions(portions: readonly Portion[]): Macros {
+  return sumMacros(portions.map(calculatePortionMacros));
+}
+
 export function sumMealMacros(plan: PlanMeals, meals: readonly PlannedMeal[]): Macros {
-  return sumMacros(meals.map(meal => calculatePortionMacros(resolveMeal(plan, meal))));
+  return sumPortions(meals.map(meal => resolveMeal(plan, meal)));
 }
 
 /** The inverse of `resolveMeals`. Stores each distinct recipe once, and no unused recipe. */

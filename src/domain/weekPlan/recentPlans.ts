@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import { addDays, getEarliestWeekStart, type LocalDate } from '../common/dates';
 import { ADHERENCE_WINDOW_DAYS } from './adherence';
 import type { WeekPlan } from './types';
 
@@ -18,7 +18,7 @@ export function findLastStartedPlan(
 /** Returns the plans with a day in or after the adherence window, and the last one that started. */
 export function listRecentPlans(plans: readonly WeekPlan[], today: LocalDate): WeekPlan[] {
   const firstAdherenceDate = addDays(today, 1 - ADHERENCE_WINDOW_DAYS);
-  const earliestWeekStart = addDays(firstAdherenceDate, 1 - DAYS_PER_WEEK);
+  const earliestWeekStart = getEarliestWeekStart(firstAdherenceDate);
   const lastStartedPlan = findLastStartedPlan(plans, today);
   return plans.filter(
     plan => plan === lastStartedPlan || (!plan.isReplaced && plan.weekStart >= earliestWeekStart),

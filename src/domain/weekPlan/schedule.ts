@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekEnd,
+  type LocalDate,
+} from '../common/dates';
 import type { WeekPlan } from './types';
 
 type WeekPlanStatus = 'draft' | 'active' | 'archived';
@@ -16,10 +22,6 @@ export const DAY_INDEXES = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =
 
 /** The number of days after a date on which its meals can still be changed. */
 export const EDIT_WINDOW_DAYS = 2;
-
-export function getWeekEnd(weekStart: LocalDate): LocalDate {
-  return addDays(weekStart, DAYS_PER_WEEK - 1);
-}
 
 export function getWeekPlanStatus(plan: WeekPlan, today: LocalDate): WeekPlanStatus {
   if (plan.isReplaced || today > getWeekEnd(plan.weekStart)) {

@@ -6,8 +6,8 @@ import {
   type NumberInputRule,
 } from '../common/parseNumberInput';
 import { normalizeText } from '../common/text';
+import { DEFAULT_AISLE } from '../meals/types';
 import { GRAM_UNIT, type ShoppingItemFields } from './shopping';
-import { DEFAULT_AISLE } from './shoppingSummary';
 
 /** The text of each field, as typed. */
 export type ShoppingForm = Record<keyof ShoppingItemFields, string>;

@@ -2,6 +2,7 @@ import { formatWeekRange } from '../common/formatDate';
 import { formatCount, formatNumber } from '../common/formatNumber';
 import { formatMoney, sumPrices } from '../common/money';
 import { capitalizeText, normalizeText } from '../common/text';
+import { DEFAULT_AISLE } from '../meals/types';
 import type { ShoppingItem, WeekPlan } from './types';
 
 interface AisleGroup {
@@ -15,8 +16,6 @@ interface ShoppingTotals {
   checkedCount: number;
   unpricedCount: number;
 }
-
-export const DEFAULT_AISLE = 'Other';
 
 /** Groups ignore case, read `&` as `and`, and keep the order and spelling of each aisle's first item. */
 export function groupByAisle(items: readonly ShoppingItem[]): AisleGroup[] {

@@ -1,6 +1,6 @@
-import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekEnd, type LocalDate } from '../common/dates';
 import { formatWeekRange } from '../common/formatDate';
-import { getDayAccess, getWeekEnd, getWeekPlanStatus, listEffectiveDays } from './schedule';
+import { getDayAccess, getWeekPlanStatus, listEffectiveDays } from './schedule';
 import type { WeekPlan } from './types';
 
 interface WeekOption {

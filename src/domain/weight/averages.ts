@@ -1,11 +1,11 @@
-import { addDays, DAYS_PER_WEEK, type LocalDate } from '../common/dates';
+import { getEarliestWeekStart, type LocalDate } from '../common/dates';
 import { roundToDecimals, sumBy } from '../common/numbers';
 import type { WeighIn, WeighInsByYear } from '../route/types';
 import { findFirstWeighIn, findLatestWeighIn, getWeighInsBetween } from './weighIns';
 
 /** Returns the weigh-ins of the 7 days that end on `endDate`. */
 export function getWeekWindow(weighIns: WeighInsByYear, endDate: LocalDate): WeighIn[] {
-  return getWeighInsBetween(weighIns, addDays(endDate, 1 - DAYS_PER_WEEK), endDate);
+  return getWeighInsBetween(weighIns, getEarliestWeekStart(endDate), endDate);
 }
 
 /** Returns the mean to 0.01 kg. `weighIns` must not be empty. */

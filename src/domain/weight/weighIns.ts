@@ -1,4 +1,5 @@
 import { getYear, type LocalDate } from '../common/dates';
+import { sumBy } from '../common/numbers';
 import type { WeighIn, WeighInsByYear } from '../route/types';
 
 /** Returns the years that have weigh-ins, in ascending order. */
@@ -70,7 +71,7 @@ export function listNewestFirst(weighIns: WeighInsByYear): WeighIn[] {
 }
 
 export function countWeighIns(weighIns: WeighInsByYear): number {
-  return Object.values(weighIns).reduce((count, yearWeighIns) => count + yearWeighIns.length, 0);
+  return sumBy(Object.values(weighIns), yearWeighIns => yearWeighIns.length);
 }
 
 /** Replaces any weigh-in of the same date. Other years keep their identity. */

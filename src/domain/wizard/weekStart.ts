@@ -1,12 +1,13 @@
-import { addDays, DAYS_PER_WEEK, getWeekday, type LocalDate } from '../common/dates';
+import {
+  addDays,
+  countDaysUntilWeekday,
+  getEarliestWeekStart,
+  getWeekday,
+  type LocalDate,
+} from '../common/dates';
 import { formatDate } from '../common/formatDate';
 
 const MAXIMUM_DAYS_AHEAD = 28;
-
-/** Returns the first day of the earliest week that includes `today`. */
-export function getEarliestWeekStart(today: LocalDate): LocalDate {
-  return addDays(today, 1 - DAYS_PER_WEEK);
-}
 
 /** Uses `replyDate` if its week includes `today` or starts within 28 days, else `wizardDate`. */
 export function chooseWeekStart(
@@ -35,6 +36,6 @@ export function alignDaysToWeekdays<Day>(
   writtenStart: LocalDate,
   weekStart: LocalDate,
 ): Day[] {
-  const offset = (getWeekday(weekStart) - getWeekday(writtenStart) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const offset = countDaysUntilWeekday(writtenStart, getWeekday(weekStart));
   return [...days.slice(offset), ...days.slice(0, offset)];
 }

@@ -4,8 +4,9 @@ import { Row } from '../../components/Stack';
 import { NumberField, TextField } from '../../components/TextField';
 import { SPACING } from '../../constants/layout';
 import { normalizeText } from '../../domain/common/text';
+import { DEFAULT_AISLE } from '../../domain/meals/types';
 import type { ShoppingForm, ShoppingFormErrors } from '../../domain/weekPlan/shoppingForm';
-import { DEFAULT_AISLE, groupByAisle } from '../../domain/weekPlan/shoppingSummary';
+import { groupByAisle } from '../../domain/weekPlan/shoppingSummary';
 import type { WeekPlan } from '../../domain/weekPlan/types';
 
 const MAXIMUM_TEXT_LENGTH = 120;

@@ -2,11 +2,11 @@ import { Row } from '../../components/Stack';
 import { StatTile } from '../../components/StatTile';
 import { SPACING } from '../../constants/layout';
 import { formatSignedNumber } from '../../domain/common/formatNumber';
+import { toWholePercent } from '../../domain/common/numbers';
 import { calculatePlannedWeeklyKg, type Pace } from '../../domain/targets/pace';
-import { toWholePercent } from '../../domain/common/toWholePercent';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
-  selectActivePhase,
+  selectCurrentPhase,
   selectCurrentWeightKg,
   selectWeeklyRate,
 } from '../../store/route/selectors';
@@ -16,7 +16,7 @@ const PACE_LABELS: Record<Pace, string> = { slow: 'too slow', onPace: 'on pace',
 
 function WeeklyRateTile() {
   const rate = useAppSelector(selectWeeklyRate);
-  const phase = useAppSelector(selectActivePhase);
+  const phase = useAppSelector(selectCurrentPhase);
   const weightKg = useAppSelector(selectCurrentWeightKg);
   const plan =
     phase.type === 'maintain'

@@ -6,13 +6,13 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { canSkipCut } from '../../domain/route/editRoute';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectProfile } from '../../store/profile/profileSlice';
-import { selectActivePhase, selectPhases } from '../../store/route/selectors';
+import { selectCurrentPhase, selectPhases } from '../../store/route/selectors';
 import { skipCut } from '../../store/route/thunks';
 
 export function RouteSection() {
   const dispatch = useAppDispatch();
   const phases = useAppSelector(selectPhases);
-  const phase = useAppSelector(selectActivePhase);
+  const phase = useAppSelector(selectCurrentPhase);
   const { goalWeightKg } = useAppSelector(selectProfile);
   const [isConfirming, setIsConfirming] = useState(false);
 

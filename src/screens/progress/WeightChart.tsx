@@ -6,7 +6,7 @@ import { Artwork } from '../../components/Artwork';
 import { Column, Row } from '../../components/Stack';
 import { RADIUS, SPACING } from '../../constants/layout';
 import type { LocalDate } from '../../domain/common/dates';
-import { formatNearDate } from '../../domain/common/formatNearDate';
+import { formatNearDate } from '../../domain/common/formatDate';
 import { formatDateTicks } from '../../domain/weight/chartAxes';
 import { formatWeight } from '../../domain/weight/formatWeight';
 import {

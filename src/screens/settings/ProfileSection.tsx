@@ -4,8 +4,8 @@ import { ACTIVITY_OPTIONS, getOption, SEX_OPTIONS } from '../../components/profi
 import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
 import { StatTile } from '../../components/StatTile';
+import { calculateAge } from '../../domain/common/dates';
 import { formatNumber } from '../../domain/common/formatNumber';
-import { calculateAge } from '../../domain/targets/recordTargets';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectProfile } from '../../store/profile/profileSlice';
 import { selectToday } from '../../store/today/todaySlice';

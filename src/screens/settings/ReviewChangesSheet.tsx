@@ -2,8 +2,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RoutePreviewCards } from '../../components/profile/RoutePreviewCards';
 import { Sheet } from '../../components/Sheet';
+import { haveSameMacros } from '../../domain/common/macros';
 import type { RoutePreview } from '../../domain/profile/previewFirstRoute';
-import { haveSameMacros } from '../../domain/targets/recordTargets';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCurrentTargets } from '../../store/route/selectors';
 

@@ -12,12 +12,12 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import {
   addDays,
   DAYS_PER_WEEK,
+  getEarliestWeekStart,
   getMondayOnOrBefore,
+  getWeekEnd,
   type LocalDate,
 } from '../../domain/common/dates';
 import { formatDate } from '../../domain/common/formatDate';
-import { getWeekEnd } from '../../domain/weekPlan/schedule';
-import { getEarliestWeekStart } from '../../domain/wizard/weekStart';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../store/today/todaySlice';
 

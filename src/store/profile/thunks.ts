@@ -1,8 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { haveSameMacros } from '../../domain/common/macros';
 import type { RoutePreview } from '../../domain/profile/previewFirstRoute';
 import type { ProfileAnswers } from '../../domain/profile/profileForm';
 import type { Profile } from '../../domain/profile/types';
-import { haveSameMacros } from '../../domain/targets/recordTargets';
 import type { AppThunk } from '../createAppStore';
 import { completeOnboarding, previewProfileUpdate } from '../route/thunks';
 import { selectProfile } from './profileSlice';

@@ -22,7 +22,7 @@ export function selectCurrentTargets(state: RootState): Targets {
 }
 
 /** The phase that the targets follow. While a cut is due, this is the bulk that has ended. */
-export const selectActivePhase = createSelector([selectPhases], getCurrentPhase);
+export const selectCurrentPhase = createSelector([selectPhases], getCurrentPhase);
 
 /** The 7-day average. */
 export const selectCurrentWeightKg = createSelector(

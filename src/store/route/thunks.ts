@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { Macros } from '../../domain/common/macros';
+import type { RoutePreview } from '../../domain/profile/previewFirstRoute';
 import type { Profile } from '../../domain/profile/types';
 import {
   applyProfileEdit,
@@ -7,7 +7,7 @@ import {
   skipCurrentCut,
   startDueCut,
 } from '../../domain/route/editRoute';
-import type { Phase, RouteContext, RouteState } from '../../domain/route/types';
+import type { RouteContext, RouteState } from '../../domain/route/types';
 import { calculateRouteTargets } from '../../domain/targets/recordTargets';
 import { insertWeighIn } from '../../domain/weight/weighIns';
 import type { AppThunk } from '../createAppStore';
@@ -63,10 +63,7 @@ export function updateProfile(profile: Profile): AppThunk {
 }
 
 /** Returns what `updateProfile(profile)` would produce. `phases` includes the done phases. */
-export function previewProfileUpdate(
-  state: RootState,
-  profile: Profile,
-): { targets: Macros; phases: Phase[] } {
+export function previewProfileUpdate(state: RootState, profile: Profile): RoutePreview {
   const context = getRouteContext(state);
   const route = applyProfileEdit(selectRoute(state), { ...context, profile }, context.profile);
   return { targets: calculateRouteTargets(route, profile), phases: route.phases };

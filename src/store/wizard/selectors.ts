@@ -1,12 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getYear, type LocalDate } from '../../domain/common/dates';
+import { calculateAge, getEarliestWeekStart, type LocalDate } from '../../domain/common/dates';
 import { buildPrompt } from '../../domain/prompt/buildPrompt';
 import { parseReply } from '../../domain/reply/parseReply';
-import { getEarliestWeekStart } from '../../domain/wizard/weekStart';
 import { selectAllMeals } from '../meals/selectors';
 import { selectProfile } from '../profile/profileSlice';
 import type { RootState } from '../rootReducer';
-import { selectActivePhase, selectCurrentTargets, selectCurrentWeightKg } from '../route/selectors';
+import {
+  selectCurrentPhase,
+  selectCurrentTargets,
+  selectCurrentWeightKg,
+} from '../route/selectors';
 import { selectToday } from '../today/todaySlice';
 import { selectProposedWeekStart } from '../weekPlans/selectors';
 
@@ -41,7 +44,7 @@ export const selectPrompt = createSelector(
     selectProfile,
     selectToday,
     selectCurrentWeightKg,
-    selectActivePhase,
+    selectCurrentPhase,
     selectCurrentTargets,
     selectWizardWeekStart,
     selectSelectedMeals,
@@ -49,7 +52,7 @@ export const selectPrompt = createSelector(
   (profile, today, weightKg, phase, targets, weekStart, meals) =>
     buildPrompt({
       profile,
-      age: getYear(today) - profile.birthYear,
+      age: calculateAge(profile.birthYear, today),
       weightKg,
       phaseType: phase.type,
       targets,

@@ -5,7 +5,7 @@ import { ScanFailure } from '../syntax/scanFailure';
 import { findCandidates, getEndIndex, rejectEarlyClose, type Candidate } from './findCandidates';
 import { findWeekRecord, isWeekSummary, pickSections, type WeekRecord } from './findWeekRecord';
 
-export type WeekSelection =
+type WeekSelection =
   | { kind: 'complete'; week: WeekRecord; needsRepair: boolean; weekCount: number }
   | { kind: 'failed'; failure: ScanFailure; startIndex: number }
   | { kind: 'absent'; hasTemplate: boolean };

@@ -1,3 +1,4 @@
+import { DEFAULT_AISLE } from '../../meals/types';
 import { MAXIMUM_ENTRY_COUNT } from '../limits';
 import type { NoticeList } from '../notices';
 import { isPlaceholderRemark, isPlaceholderValue } from '../placeholders';
@@ -67,7 +68,7 @@ export function mapEntries<Entry>(
 export function normalizeAisle(value: unknown, context: NormalizeContext): unknown {
   if (value === undefined || value === null || value === '') {
     context.notices.add('aisle');
-    return 'Other';
+    return DEFAULT_AISLE;
   }
   return Number.isInteger(value) ? `Aisle ${value}` : normalizeString(value);
 }

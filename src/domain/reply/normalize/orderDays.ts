@@ -1,4 +1,9 @@
-import { DAYS_PER_WEEK, getWeekday, toDayNumber, type LocalDate } from '../../common/dates';
+import {
+  countDaysUntilWeekday,
+  DAYS_PER_WEEK,
+  toDayNumber,
+  type LocalDate,
+} from '../../common/dates';
 import { parseDate } from './parseDate';
 
 const WEEKDAY_PREFIXES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
@@ -14,9 +19,7 @@ export interface LabelledDay {
 function getWeekdayRank(label: string, weekStart: LocalDate): number {
   const names = [...label.matchAll(WEEKDAY_NAME)];
   const weekday = WEEKDAY_PREFIXES.indexOf(names[0]?.[1]?.toLowerCase() ?? '');
-  return names.length === 1
-    ? (weekday - getWeekday(weekStart) + DAYS_PER_WEEK) % DAYS_PER_WEEK
-    : NaN;
+  return names.length === 1 ? countDaysUntilWeekday(weekStart, weekday) : NaN;
 }
 
 /** Each returns a label's sort key, or NaN. A day number outranks the weekday in `Day 1 (Mon)`. */
@@ -27,7 +30,7 @@ const RANK_READERS: ((label: string, weekStart: LocalDate) => number)[] = [
   label => Number(DAY_NUMBER.exec(label)?.[1]),
 ];
 
-export interface DayOrder {
+interface DayOrder {
   days: LabelledDay[];
   isByWeekday: boolean;
 }

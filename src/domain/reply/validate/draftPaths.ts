@@ -1,4 +1,5 @@
 import { UnreadableValue } from '../normalize/context';
+import { isContainer } from '../records';
 
 export type DraftPath = readonly PropertyKey[];
 
@@ -18,7 +19,7 @@ export function resolvePath(draft: unknown, path: DraftPath): { path: DraftPath;
     if (value instanceof UnreadableValue) {
       break;
     }
-    value = typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
+    value = isContainer(value) ? Reflect.get(value, key) : undefined;
     length += 1;
   }
   return { path: path.slice(0, length), value };

@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK } from '../../common/dates';
+import { listWeekDates } from '../../common/dates';
 import { formatDate } from '../../common/formatDate';
 import { formatCount, formatNumber } from '../../common/formatNumber';
 import { formatMoney } from '../../common/money';
@@ -38,9 +38,7 @@ export class IssueSummarizer {
     private readonly draft: WeekDraft,
     private readonly currency: string,
   ) {
-    this.weekdayNames = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
-      formatDate(addDays(draft.weekStart, dayIndex), 'weekday'),
-    );
+    this.weekdayNames = listWeekDates(draft.weekStart).map(date => formatDate(date, 'weekday'));
   }
 
   /**

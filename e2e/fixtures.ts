@@ -51,10 +51,35 @@ export async function relaunchApp(page: Page) {
   await page.getByRole('heading').first().waitFor();
 }
 
+/** Fires the event that react-native-web reports as the app returning to the foreground. */
+export async function resumeApp(page: Page) {
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+export function getTabBar(page: Page) {
+  return page.getByRole('tablist', { name: 'Main' });
+}
+
 export async function openTab(page: Page, name: 'Today' | 'Plan' | 'Meals' | 'Train' | 'Progress') {
-  await page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click();
+  await getTabBar(page).getByRole('tab', { name }).click();
 }
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function fillField(page: Page, name: string, text: string) {
+  await getField(page, name).fill(text);
+}
+
+/** Presses the button called `buttonName` and answers its file dialog with a file of `text`. */
+export async function pickFile(page: Page, buttonName: string | RegExp, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  const file = { name: 'picked.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+  await (await fileChooser).setFiles(file);
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { CATALOGUE_MEALS } from '../src/domain/meals/catalogue';
-import { expect, openApp, openTab, pressButton, relaunchApp, test } from './fixtures';
-import { fillIngredient, getField, openMeal, openNewMealForm, OWN_MEAL_NAME } from './steps/meals';
+import { expect, getField, openApp, openTab, pressButton, relaunchApp, test } from './fixtures';
+import { fillIngredient, openMeal, openNewMealForm, OWN_MEAL_NAME } from './steps/meals';
 
 async function fillBananaMeal(page: Page) {
   await getField(page, 'Name').fill('Just a banana');
@@ -79,7 +79,7 @@ test.describe('adding', () => {
     await expect(page.getByText('Give your meal a name.')).toBeHidden();
   });
 
-  test('leaving an untouched form asks nothing', async ({ page }) => {
+  test('leaving an unchanged form needs no confirmation', async ({ page }) => {
     await pressButton(page, 'Back');
     await expect(page.getByRole('heading', { name: 'Meals' })).toBeVisible();
   });
@@ -98,7 +98,7 @@ test.describe('editing', () => {
     await pressButton(page, 'Edit meal');
   });
 
-  test('an edit reaches today’s plan', async ({ page }) => {
+  test('an edit applies to today’s plan', async ({ page }) => {
     await getField(page, 'Name').fill('Sunday hotpot');
     await pressButton(page, 'Save meal');
     await page.getByRole('heading', { name: 'Sunday hotpot' }).waitFor();
@@ -118,7 +118,7 @@ test.describe('editing', () => {
     await expect(getField(page, 'Step 1')).toHaveValue('Brown the lamb.');
   });
 
-  test('a removed ingredient leaves the recipe', async ({ page }) => {
+  test('a removed ingredient is absent from the recipe', async ({ page }) => {
     await pressButton(page, 'Remove ingredient 1');
     await pressButton(page, 'Save meal');
     await expect(page.getByText('Waxy potatoes')).toBeVisible();

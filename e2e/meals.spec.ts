@@ -33,7 +33,7 @@ test.describe('grid', () => {
     await expect(getCards(page)).toHaveText([new RegExp(OWN_MEAL_NAME)]);
   });
 
-  test('a search without results offers the way back to every meal', async ({ page }) => {
+  test('a search without results offers to show all meals', async ({ page }) => {
     await searchMeals(page, 'thermidor');
     await expect(page.getByRole('heading', { name: 'No meals match “thermidor”' })).toBeVisible();
     await pressButton(page, 'Show all meals');
@@ -69,7 +69,7 @@ test.describe('grid', () => {
     await expect(heading).toBeInViewport();
   });
 
-  test('sorting by protein lists the richest meal first', async ({ page }) => {
+  test('sorting by protein lists the meal with the most protein first', async ({ page }) => {
     await chooseSheetOption(page, 'Most protein');
     await expect(getCards(page).first()).toContainText('pulled pork burritos');
   });

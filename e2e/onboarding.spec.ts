@@ -1,16 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, pressButton, relaunchApp, test } from './fixtures';
+import { expect, fillField, getField, openApp, pressButton, relaunchApp, test } from './fixtures';
 import {
   advanceToStep,
   answerQuestion,
   chooseOption,
   completeOnboarding,
-  fillField,
 } from './steps/onboarding';
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 /** Steps back from the goal, enters `weightKg` and returns to the goal. */
 async function correctWeight(page: Page, weightKg: string) {

@@ -101,7 +101,7 @@ test.describe('prep', () => {
     await openPlanSection(page, 'Prep');
   });
 
-  test('hints at a parallel step and counts it once', async ({ page }) => {
+  test('labels a parallel step and counts it once', async ({ page }) => {
     await expect(getCheckbox(page, 'cook the rice')).toContainText('While step 1 cooks');
     await expect(page.getByText('35 min', { exact: true })).toBeVisible();
   });

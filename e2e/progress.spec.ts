@@ -102,7 +102,7 @@ test.describe('the route', () => {
     await expect(getVisibleText(page, 'Bulk · week 1')).toBeVisible();
   });
 
-  test('celebrates the goal until the user chooses to maintain', async ({ page }) => {
+  test('shows the goal card until the user chooses to maintain', async ({ page }) => {
     await openApp(page, { state: 'goal-reached' });
     const heading = page.getByRole('heading', { name: 'You reached 68 kg!' });
     await expect(heading).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, pressButton, relaunchApp, test } from './fixtures';
+import { expect, openApp, pressButton, relaunchApp, resumeApp, test } from './fixtures';
 import { getReminderSwitch, openSettings, setNotificationPermission } from './steps/settings';
 
 /** Returns the log lines of the stand-in notifier, updated as they arrive. */
@@ -16,10 +16,6 @@ function recordNotifierCalls(page: Page): string[] {
 async function enableMealReminder(page: Page) {
   await getReminderSwitch(page, 'Meals').click();
   await expect(getReminderSwitch(page, 'Meals')).toBeChecked();
-}
-
-function resumeApp(page: Page) {
-  return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
 test.beforeEach(async ({ page }) => {

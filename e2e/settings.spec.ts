@@ -1,5 +1,4 @@
-import { expect, openApp, openTab, pressButton, relaunchApp, test } from './fixtures';
-import { fillField } from './steps/onboarding';
+import { expect, fillField, openApp, openTab, pressButton, relaunchApp, test } from './fixtures';
 import { openEditProfile, openSettings } from './steps/settings';
 
 test.beforeEach(({ page }) => openApp(page, { state: 'onboarded' }));

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, openApp, openTab, pressButton, relaunchApp, test } from './fixtures';
+import { expect, getTabBar, openApp, openTab, pressButton, relaunchApp, test } from './fixtures';
 import {
-  breakExports,
-  breakWrites,
+  rejectExports,
+  rejectWrites,
   exportBackup,
   listStoredKeys,
   openDataSection,
@@ -13,7 +13,6 @@ import {
   typeEraseConfirmation,
 } from './steps/storage';
 
-const getTabBar = (page: Page) => page.getByRole('tablist', { name: 'Main' });
 const getFirstUntickedMeal = (page: Page) => page.getByRole('checkbox', { checked: false }).first();
 
 async function exportData(page: Page) {
@@ -40,7 +39,7 @@ test('Erase is disabled until the whole word is typed', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Erase', exact: true })).toBeDisabled();
 });
 
-test('a backup restored on the welcome screen gives the exported data back', async ({ page }) => {
+test('a backup restored on the welcome screen reproduces the exported data', async ({ page }) => {
   await openDataSection(page);
   const backupText = await exportBackup(page);
   await typeEraseConfirmation(page, 'ERASE');
@@ -54,18 +53,30 @@ test('a backup restored on the welcome screen gives the exported data back', asy
   expect(await exportData(page)).toEqual(JSON.parse(backupText).data);
 });
 
-test('a backup is described and replaces the data only once confirmed', async ({ page }) => {
-  await openDataSection(page);
-  const backup = JSON.parse(await exportBackup(page));
-  const editedText = JSON.stringify({ ...backup, data: { ...backup.data, weekPlans: [] } });
-  await pickBackupFile(page, editedText);
-  await expect(page.getByRole('dialog')).toContainText('5weigh-ins');
-  await pressButton(page, 'Cancel');
-  expect(await exportData(page)).toEqual(backup.data);
-  await pickBackupFile(page, editedText);
-  await pressButton(page, 'Restore');
-  await expect(page.getByText('Backup restored')).toBeVisible();
-  expect((await exportData(page)).weekPlans).toEqual([]);
+test.describe('a picked backup', () => {
+  test.beforeEach(async ({ page }) => {
+    await openDataSection(page);
+    const backup = JSON.parse(await exportBackup(page));
+    await pickBackupFile(
+      page,
+      JSON.stringify({ ...backup, data: { ...backup.data, weekPlans: [] } }),
+    );
+  });
+
+  test('is summarised before it is restored', async ({ page }) => {
+    await expect(page.getByRole('dialog')).toContainText('5weigh-ins');
+  });
+
+  test('leaves the data unchanged on Cancel', async ({ page }) => {
+    await pressButton(page, 'Cancel');
+    expect((await exportData(page)).weekPlans).toHaveLength(1);
+  });
+
+  test('replaces the data on Restore', async ({ page }) => {
+    await pressButton(page, 'Restore');
+    await expect(page.getByText('Backup restored')).toBeVisible();
+    expect((await exportData(page)).weekPlans).toEqual([]);
+  });
 });
 
 test('a truncated backup is refused with its cause', async ({ page }) => {
@@ -76,16 +87,16 @@ test('a truncated backup is refused with its cause', async ({ page }) => {
 
 test('a failed export shows an error', async ({ page }) => {
   await openDataSection(page);
-  await breakExports(page);
+  await rejectExports(page);
   await pressButton(page, /^Export all data/);
   await expect(page.getByRole('alert')).toContainText('Could not export');
 });
 
-test('a tick that could not be saved is reported, kept and saved later', async ({ page }) => {
-  const repairWrites = await breakWrites(page);
+test('a tick that could not be saved is saved once writes succeed again', async ({ page }) => {
+  const restoreWrites = await rejectWrites(page);
   await getFirstUntickedMeal(page).click();
   await expect(page.getByRole('alert')).toContainText('Could not save');
-  await repairWrites();
+  await restoreWrites();
   await expect(page.getByRole('alert')).toBeHidden();
   await relaunchApp(page);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
@@ -107,7 +118,7 @@ test('with corrupt weigh-ins every tab opens, with a notice', async ({ page }) =
   await expect(page.getByText('Some data could not be read')).toBeVisible();
 });
 
-test('after onboarding afresh, Settings switches to the old data once confirmed', async ({
+test('after onboarding again, Settings switches to the old data once confirmed', async ({
   page,
 }) => {
   await onboardAfterFailedRead(page);

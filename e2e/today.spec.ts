@@ -70,7 +70,7 @@ test('repeating last week plans today', async ({ page }) => {
   await expect(page.getByText('0 of 4 eaten')).toBeVisible();
 });
 
-test('the prompt for the next week goes once that week is planned', async ({ page }) => {
+test('the prompt for the next week is hidden once that week is planned', async ({ page }) => {
   await openApp(page, { state: 'week-ending' });
   await expect(page.getByText('Your plan ends tomorrow')).toBeVisible();
   await pressButton(page, 'Repeat this week');

@@ -9,7 +9,7 @@ import {
   tickExercise,
 } from './steps/training';
 
-async function openTrain(page: Page, state = 'onboarded') {
+async function openTrainTab(page: Page, state = 'onboarded') {
   await openApp(page, { state });
   await openTab(page, 'Train');
 }
@@ -24,7 +24,7 @@ const SQUAT_SESSIONS = [
 
 for (const { program, skippedSessions, nextSession } of SQUAT_SESSIONS) {
   test(`acceptance 10: squat rises 2.5 kg after all its reps in ${program}`, async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     await selectProgram(page, program);
     await getSetInput(page, 'Squat set 1', 'kg').fill('60');
     await tickExercise(page, 'Squat');
@@ -41,13 +41,13 @@ for (const { program, skippedSessions, nextSession } of SQUAT_SESSIONS) {
 
 test.describe('logging sets', () => {
   test('the starting weight applies to every set', async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     await pressButton(page, 'More kilograms');
     await expect(getSetInput(page, 'Squat set 4', 'kg')).toHaveValue('22.5');
   });
 
   test('a decimal comma is saved while the input keeps its focus', async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     const weightInput = getSetInput(page, 'Squat set 1', 'kg');
     await weightInput.clear();
     await weightInput.pressSequentially('62,5');
@@ -56,7 +56,7 @@ test.describe('logging sets', () => {
   });
 
   test('invalid text shows an error and is neither saved nor ticked', async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     const weightInput = getSetInput(page, 'Squat set 1', 'kg');
     await weightInput.clear();
     await weightInput.pressSequentially('6,5,5');
@@ -67,7 +67,7 @@ test.describe('logging sets', () => {
   });
 
   test('an input left empty returns to its value', async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     const repsInput = getSetInput(page, 'Squat set 1', 'reps');
     await repsInput.clear();
     await repsInput.blur();
@@ -75,20 +75,20 @@ test.describe('logging sets', () => {
   });
 
   test('the last set of an exercise expands the next exercise', async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     await tickExercise(page, 'Squat');
     await expect(getHeading(page, 'Romanian deadlift')).toBeVisible();
   });
 
   test('an exercise is scrolled into view when it expands', async ({ page }) => {
-    await openTrain(page, 'training-week-6');
+    await openTrainTab(page, 'training-week-6');
     await page.getByRole('button', { name: /^Past sessions/ }).scrollIntoViewIfNeeded();
     await pressButton(page, /^Romanian deadlift/);
     await expect(getHeading(page, 'Romanian deadlift')).toBeInViewport();
   });
 
   test('a tick starts a rest timer that ends by itself', async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     await getSetCheckbox(page, 'Squat set 1').click();
     await expect(page.getByRole('timer')).toHaveText(/3:00|2:5\d/);
     await page.clock.fastForward('03:01');
@@ -96,7 +96,7 @@ test.describe('logging sets', () => {
   });
 
   test('a half-logged session resumes after a restart', async ({ page }) => {
-    await openTrain(page);
+    await openTrainTab(page);
     await getSetInput(page, 'Squat set 1', 'reps').fill('7');
     await getSetCheckbox(page, 'Squat set 1').click();
     await relaunchApp(page);
@@ -108,14 +108,14 @@ test.describe('logging sets', () => {
 });
 
 test('the summary shows the load that rises', async ({ page }) => {
-  await openTrain(page);
+  await openTrainTab(page);
   await tickExercise(page, 'Squat');
   await pressButton(page, 'Finish session');
   await expect(page.getByRole('dialog').getByText('22.5 kg')).toBeVisible();
 });
 
 test('finishing can be undone', async ({ page }) => {
-  await openTrain(page);
+  await openTrainTab(page);
   await getSetCheckbox(page, 'Squat set 1').click();
   await pressButton(page, 'Finish session');
   await pressButton(page, 'Undo');
@@ -123,7 +123,7 @@ test('finishing can be undone', async ({ page }) => {
 });
 
 test('skipping can be undone', async ({ page }) => {
-  await openTrain(page);
+  await openTrainTab(page);
   await pressButton(page, 'Skip this session');
   await pressButton(page, 'Undo skip');
   await expect(getHeading(page, 'Lower A')).toBeVisible();
@@ -148,7 +148,7 @@ test('a correction changes the next load', async ({ page }) => {
 });
 
 test('a program switch keeps a half-logged session', async ({ page }) => {
-  await openTrain(page);
+  await openTrainTab(page);
   await getSetCheckbox(page, 'Squat set 1').click();
   await selectProgram(page, 'Full body');
   await expect(getSetCheckbox(page, 'Squat set 1')).toBeChecked();
@@ -164,7 +164,7 @@ test('the next session can be done on a rest day', async ({ page }) => {
 });
 
 test('a finished year is followed by week 1 with no starting-weight prompt', async ({ page }) => {
-  await openTrain(page, 'training-year-finished');
+  await openTrainTab(page, 'training-year-finished');
   await pressButton(page, 'Start a new year');
   await expect(page.getByText('Week 1 of 52')).toBeVisible();
   await expect(page.getByText('What’s your starting weight?')).toBeHidden();

@@ -126,7 +126,7 @@ test.describe('after an import', () => {
     await expect(page.getByRole('button', { name: /^18 January/ })).toBeVisible();
   });
 
-  test('a reply for the same week replaces it after a question', async ({ page }) => {
+  test('a reply for the same week replaces it after a confirmation', async ({ page }) => {
     await openPasteStep(page);
     await importReply(page, buildReply().replaceAll('Creamy banana porridge', 'Second porridge'));
     await expect(page.getByRole('dialog', { name: 'Replace this week?' })).toBeVisible();

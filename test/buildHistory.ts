@@ -10,40 +10,30 @@ import { CATALOGUE_MEALS } from '../src/domain/meals/catalogue';
 import { isCutDue, PHASE_DIRECTION } from '../src/domain/route/phases';
 import { createWeekPlan } from '../src/domain/weekPlan/createWeekPlan';
 import { listDayMeals, toPlannedRecipe } from '../src/domain/weekPlan/plannedMeals';
-import { createAppStore, type AppStore } from '../src/store/createAppStore';
+import type { AppStore } from '../src/store/createAppStore';
 import { favouriteToggled, mealsAdded } from '../src/store/meals/mealsSlice';
 import { selectProfile } from '../src/store/profile/profileSlice';
 import { reminderChanged } from '../src/store/reminders/remindersSlice';
 import type { RootState } from '../src/store/rootReducer';
 import { targetChangesSeen } from '../src/store/route/routeSlice';
 import { selectCurrentPhase, selectCurrentTargets } from '../src/store/route/selectors';
-import { completeOnboarding, startCut } from '../src/store/route/thunks';
-import { refreshDay } from '../src/store/today/refreshDay';
+import { startCut } from '../src/store/route/thunks';
 import { togglePrepStep, toggleShoppingItem } from '../src/store/weekPlans/checklistThunks';
 import { toggleMealEaten } from '../src/store/weekPlans/mealThunks';
 import { selectTodayPlanDay } from '../src/store/weekPlans/selectors';
 import { saveWeekPlan } from '../src/store/weekPlans/thunks';
 import { saveWeighIn } from '../src/store/weighIns/thunks';
-import { buildHistoryWeek, pickItem, type Random } from './buildHistoryWeek';
+import { buildHistoryWeek } from './buildHistoryWeek';
 import { buildMeal } from './buildMeal';
-import { buildProfile } from './buildProfile';
-import { createFakeServices } from './fakeServices';
+import { createOnboardedStore } from './createOnboardedStore';
 import { logPlannedSession } from './logPlannedSession';
+import { createRandom, pickItem, type Random } from './random';
 
 const START_WEIGHT_KG = 65;
 /** The index of `today` in the last plan. */
 const TODAY_DAY_INDEX = 4;
 
-/** The Park-Miller generator. */
-function createRandom(seed: number): Random {
-  let value = seed;
-  return () => {
-    value = (value * 48_271) % 2_147_483_647;
-    return value / 2_147_483_647;
-  };
-}
-
-function importWeek(store: AppStore, random: Random) {
+function importHistoryWeek(store: AppStore, random: Random) {
   const weekStart = store.getState().today;
   const targets = selectCurrentTargets(store.getState());
   const { currency, storeName } = selectProfile(store.getState());
@@ -70,7 +60,7 @@ function importWeek(store: AppStore, random: Random) {
   plan.prep.forEach(step => store.dispatch(togglePrepStep(plan.id, step.id)));
 }
 
-function tickMeals(store: AppStore, isSlotEaten: (slot: number) => boolean) {
+function tickTodaysMeals(store: AppStore, isSlotEaten: (slot: number) => boolean) {
   const { plan, dayIndex } = selectTodayPlanDay(store.getState())!;
   listDayMeals(plan, dayIndex)
     .filter(meal => isSlotEaten(meal.slot))
@@ -79,7 +69,7 @@ function tickMeals(store: AppStore, isSlotEaten: (slot: number) => boolean) {
     );
 }
 
-/** Reps are missed more often as the load rises, so that loads level off at human figures. */
+/** Reps are missed more often as the load rises, so that loads converge on realistic values. */
 function logTrainingDay(store: AppStore, random: Random) {
   const { trainingWeekdays } = selectProfile(store.getState());
   if (trainingWeekdays.includes(getWeekday(store.getState().today))) {
@@ -98,20 +88,22 @@ export function buildHistory(weekCount: number, today: LocalDate = '2027-01-11')
   const random = createRandom(20_270_111);
   const lastDayIndex = (weekCount - 1) * DAYS_PER_WEEK + TODAY_DAY_INDEX;
   const startDate = addDays(today, -lastDayIndex);
-  const services = createFakeServices(`${startDate}T09:00`);
-  const store = createAppStore(services);
+
   const birthYear = getYear(startDate) - 25;
-  const profile = buildProfile({ birthYear, createdAt: `${startDate}T09:00:00.000Z` });
-  store.dispatch(completeOnboarding(profile, START_WEIGHT_KG));
-  store.dispatch(mealsAdded([buildMeal({ createdAt: profile.createdAt })]));
+  const createdAt = `${startDate}T09:00:00.000Z`;
+  const { store, advanceToDate } = createOnboardedStore(
+    startDate,
+    { birthYear, createdAt },
+    START_WEIGHT_KG,
+  );
+  store.dispatch(mealsAdded([buildMeal({ createdAt })]));
   store.dispatch(favouriteToggled(pickItem(CATALOGUE_MEALS, random).id));
   store.dispatch(reminderChanged({ kind: 'weighIn', enabled: true }));
 
   let weightKg = START_WEIGHT_KG;
   for (let dayIndex = 0; dayIndex <= lastDayIndex; dayIndex += 1) {
     const date = addDays(startDate, dayIndex);
-    services.clock.setNow(`${date}T09:00`);
-    store.dispatch(refreshDay());
+    advanceToDate(date);
     if (isCutDue(store.getState().route.phases)) {
       store.dispatch(startCut(4));
     }
@@ -123,12 +115,12 @@ export function buildHistory(weekCount: number, today: LocalDate = '2027-01-11')
     }
     store.dispatch(targetChangesSeen());
     if (dayIndex % DAYS_PER_WEEK === 0) {
-      importWeek(store, random);
+      importHistoryWeek(store, random);
     }
     if (date === today) {
-      tickMeals(store, slot => slot === 0);
+      tickTodaysMeals(store, slot => slot === 0);
     } else {
-      tickMeals(store, () => random() < 0.9);
+      tickTodaysMeals(store, () => random() < 0.9);
       logTrainingDay(store, random);
     }
   }

@@ -5,22 +5,16 @@ import type { Meal, MealType } from '../src/domain/meals/types';
 import type { ImportedWeek } from '../src/domain/reply/types';
 import { SERVINGS_STEP } from '../src/domain/weekPlan/plannedMeals';
 import { buildImportedWeek } from './buildImportedWeek';
-
-/** Returns a number from 0 up to 1. */
-export type Random = () => number;
+import { pickItem, type Random } from './random';
 
 const DAY_MEAL_TYPES: MealType[] = ['breakfast', 'lunch', 'shake', 'dinner'];
 const SIDE_DISHES = ['garlic bread', 'slaw', 'avocado', 'feta', 'pesto', 'flatbread', 'cashews'];
 
 interface HistoryWeek extends Pick<ImportedWeek, 'shopping' | 'prep'> {
-  /** The meals that the assistant invented for this week. */
+  /** The meals that this week's reply defines. */
   importedMeals: Meal[];
   days: { meal: Meal; servings: number }[][];
   replyText: string;
-}
-
-export function pickItem<Item>(items: readonly Item[], random: Random): Item {
-  return items[Math.floor(random() * items.length)]!;
 }
 
 function buildImportedMeals(weekStart: LocalDate, random: Random): Meal[] {

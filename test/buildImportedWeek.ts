@@ -30,7 +30,7 @@ const shopping = SHOPPING_ROWS.map(([name, qty, unit, aisle, price]) => ({
   price,
 }));
 
-function buildMeal(
+function buildImportedMeal(
   name: string,
   type: MealType,
   [kcal, proteinG, carbsG, fatG]: [number, number, number, number],
@@ -44,42 +44,42 @@ function buildMeal(
   return { name, type, servings: 1, kcal, proteinG, carbsG, fatG, ingredients, steps };
 }
 
-const oats = buildMeal(
+const oats = buildImportedMeal(
   'Creamy banana porridge',
   'breakfast',
   [740, 26, 104, 24],
   { 'Rolled oats': 90, 'Whole milk': 250, Bananas: 100, 'Peanut butter': 20, Honey: 10 },
   ['Simmer the oats in the milk for 5 minutes.', 'Top with banana, peanut butter and honey.'],
 );
-const chicken = buildMeal(
+const chicken = buildImportedMeal(
   'Chicken and broccoli rice',
   'lunch',
   [770, 45, 100, 21],
   { 'Chicken thighs': 160, 'White rice': 115, Broccoli: 100, 'Olive oil': 12 },
   ['Roast the chicken at 200°C for 25 minutes.', 'Boil the rice and steam the broccoli.'],
 );
-const tuna = buildMeal(
+const tuna = buildImportedMeal(
   'Cheesy tuna pasta',
   'lunch',
   [760, 46, 96, 21],
   { Pasta: 125, 'Canned tuna': 90, Cheddar: 25, 'Olive oil': 10 },
   ['Boil the pasta.', 'Stir in the tuna, oil and cheese.'],
 );
-const beef = buildMeal(
+const beef = buildImportedMeal(
   'Weeknight beef ragù',
   'dinner',
   [820, 44, 102, 26],
   { 'Ground beef': 125, Pasta: 125, 'Tomato passata': 150, Cheddar: 10 },
   ['Brown the beef, then simmer it in the passata.', 'Serve over the pasta with the cheese.'],
 );
-const chickpeas = buildMeal(
+const chickpeas = buildImportedMeal(
   'Chickpea and chicken pilaf',
   'dinner',
   [830, 40, 115, 23],
   { Chickpeas: 140, 'Chicken thighs': 100, 'White rice': 105, 'Olive oil': 14 },
   ['Fry the chicken in the oil.', 'Add the rice, chickpeas and water, and simmer until dry.'],
 );
-const shake = buildMeal(
+const shake = buildImportedMeal(
   'Peanut milkshake',
   'shake',
   [540, 20, 58, 25],

@@ -44,7 +44,7 @@ export function createBodyScenario(options: BodyScenarioOptions = {}) {
 }
 
 /** Returns the integers from `first` to `last`, both inclusive. */
-export function listDays(first: number, last: number, step = 1): number[] {
+export function listIntegers(first: number, last: number, step = 1): number[] {
   const length = Math.floor((last - first) / step) + 1;
   return Array.from({ length }, (_, index) => first + index * step);
 }

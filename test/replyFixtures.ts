@@ -51,12 +51,12 @@ export function replaceFirst(text: string, search: string | RegExp, replacement:
 }
 
 /** Returns the week's JSON with `source` written verbatim as the first value of `key`. */
-export function writeFirstValue(key: string, source: string): string {
+export function serializeWithFirstValue(key: string, source: string): string {
   const member = new RegExp(`"${key}":(?:"[^"]*"|[\\d.]+|\\[[^\\]]*\\])`);
   return replaceFirst(COMPACT_JSON, member, `"${key}":${source}`);
 }
 
 /** Returns the week's JSON with some top-level fields replaced by values of any shape. */
-export function writeWeek(fields: Record<string, unknown>): string {
+export function serializeWeek(fields: Record<string, unknown>): string {
   return JSON.stringify({ ...WEEK, ...fields });
 }

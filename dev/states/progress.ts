@@ -15,10 +15,10 @@ import { buildSampleWeekPlan } from '../../test/buildSampleWeekPlan';
 import { tickMeals } from '../../test/buildWeekPlan';
 import {
   createBodyScenario,
-  listDays,
+  listIntegers,
   type BodyScenarioOptions,
 } from '../../test/createBodyScenario';
-import { createNoise } from '../../test/createNoise';
+import { createNoise } from '../../test/random';
 import type { SampleStates } from '../sampleStates';
 
 type Scenario = ReturnType<typeof createBodyScenario>;
@@ -39,7 +39,7 @@ function followRoute(
   const scenario = startScenario(today, elapsedDays, options);
   const drawNoise = createNoise(7, SCALE_NOISE_KG);
   let weightKg = scenario.getPhase().startWeightKg;
-  for (const dayIndex of listDays(1, elapsedDays)) {
+  for (const dayIndex of listIntegers(1, elapsedDays)) {
     weightKg += calculatePlannedWeeklyKg(scenario.getPhase(), weightKg) / 7;
     // Launching only on Mondays, with backdated weigh-ins, keeps ten years quick to build.
     const daysUntilMonday = countDaysUntilWeekday(scenario.getDate(dayIndex), MONDAY);
@@ -68,13 +68,15 @@ function addPastWeek(scenario: Scenario, today: LocalDate, tickedCount: number) 
 
 function buildFlatState(today: LocalDate, tickedCount: number) {
   const scenario = addPastWeek(startScenario(today, 13), today, tickedCount);
-  scenario.logWeights(listDays(1, 13), 65);
+  scenario.logWeights(listIntegers(1, 13), 65);
   return scenario.getState();
 }
 
 function buildCutDueState(today: LocalDate) {
   const scenario = startScenario(today, 168);
-  scenario.logWeights(listDays(7, 168, 7), dayIndex => roundToDecimals(65 + dayIndex * 0.03, 1));
+  scenario.logWeights(listIntegers(7, 168, 7), dayIndex =>
+    roundToDecimals(65 + dayIndex * 0.03, 1),
+  );
   scenario.dispatch(targetChangesSeen());
   return scenario.getState();
 }
@@ -82,7 +84,7 @@ function buildCutDueState(today: LocalDate) {
 function buildGoalReachedState(today: LocalDate) {
   const scenario = startScenario(today, 98, { goalWeightKg: 68 });
   const getWeightKg = (dayIndex: number) => roundToDecimals(65 + dayIndex * 0.033, 1);
-  scenario.logWeights(listDays(7, 91, 7), getWeightKg);
+  scenario.logWeights(listIntegers(7, 91, 7), getWeightKg);
   scenario.openApp(98);
   scenario.dispatch(targetChangesSeen());
   scenario.logWeights([98], getWeightKg);

@@ -1,12 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 import { CATALOGUE_MEALS } from '../../src/domain/meals/catalogue';
-import { openTab, pressButton } from '../fixtures';
+import { getField, openTab, pressButton } from '../fixtures';
 import type { Scene } from '../scene';
 import { createSceneBuilder, type Step } from '../steps/createSceneBuilder';
 import {
   chooseSheetOption,
   fillIngredient,
-  getField,
   NO_RECIPE_MEAL_NAME,
   openMeal,
   openNewMealForm,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../fixtures';
+import { fillField, pressButton } from '../fixtures';
 import type { Scene } from '../scene';
-import { advanceToStep, answerQuestion, fillField, QUESTION_NAMES } from '../steps/onboarding';
+import { advanceToStep, answerQuestion, QUESTION_NAMES } from '../steps/onboarding';
 
 async function showRoute(page: Page, weightKg: string, goalWeightKg: string) {
   await advanceToStep(page, 'body');

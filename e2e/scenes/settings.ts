@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../fixtures';
+import { fillField, pressButton } from '../fixtures';
 import type { Scene } from '../scene';
-import { fillField } from '../steps/onboarding';
 import {
   getReminderSwitch,
   openEditProfile,

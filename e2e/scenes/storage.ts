@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { pressButton } from '../fixtures';
 import type { Scene } from '../scene';
 import {
-  breakExports,
-  breakWrites,
+  rejectExports,
+  rejectWrites,
   exportBackup,
   openDataSection,
   pickBackupFile,
@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
     state,
     async arrange(page) {
       await openDataSection(page);
-      await breakExports(page);
+      await rejectExports(page);
       await pressButton(page, /^Export all data/);
       await page.getByRole('alert').scrollIntoViewIfNeeded();
     },
@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
     state,
     async arrange(page) {
       await pickOwnBackup(page);
-      await breakWrites(page);
+      await rejectWrites(page);
       await pressButton(page, 'Restore');
       await page.getByRole('alert').waitFor();
     },
@@ -78,7 +78,7 @@ export const scenes: Scene[] = [
     name: 'storage-save-failed',
     state,
     async arrange(page) {
-      await breakWrites(page);
+      await rejectWrites(page);
       await page.getByRole('checkbox').first().click();
       await page.getByRole('alert').waitFor();
     },

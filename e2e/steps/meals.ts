@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from '../fixtures';
+import { getField, openTab, pressButton } from '../fixtures';
 
 /** The meals of the `own-meals` state. */
 export const OWN_MEAL_NAME = 'Gran’s lamb hotpot';
 export const NO_RECIPE_MEAL_NAME = 'Café latte and a croissant';
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export async function searchMeals(page: Page, query: string) {
   await getField(page, 'Search meals or ingredients').fill(query);

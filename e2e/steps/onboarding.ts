@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../fixtures';
+import { fillField, pressButton } from '../fixtures';
 
 export async function chooseOption(page: Page, name: string) {
   await page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
-}
-
-export async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
 /** The answers of an active man of 25, 180 cm and 65 kg, whose goal is 75 kg. */

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import type { Services } from '../../src/services/types';
-import { openTab, pressButton, relaunchApp } from '../fixtures';
+import { pickFile, pressButton, relaunchApp } from '../fixtures';
 import { completeOnboarding } from './onboarding';
+import { openSettings } from './settings';
 
 export async function openDataSection(page: Page) {
-  await openTab(page, 'Progress');
-  await pressButton(page, 'Settings');
+  await openSettings(page);
   await page.getByRole('button', { name: /^Erase everything/ }).scrollIntoViewIfNeeded();
 }
 
@@ -22,10 +22,7 @@ export async function exportBackup(page: Page): Promise<string> {
 }
 
 export async function pickBackupFile(page: Page, text: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Restore a backup/);
-  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
-  await (await fileChooser).setFiles(file);
+  await pickFile(page, /^Restore a backup/, text);
   await page.getByRole('dialog').waitFor();
 }
 
@@ -35,7 +32,7 @@ export async function typeEraseConfirmation(page: Page, text: string) {
 }
 
 /** Makes every write fail, and resolves to a function that makes writes work again. */
-export async function breakWrites(page: Page) {
+export async function rejectWrites(page: Page) {
   const setMany = await page.evaluateHandle(() => {
     const { storage } = window.previewServices;
     const workingSetMany = storage.setMany;
@@ -48,7 +45,7 @@ export async function breakWrites(page: Page) {
     });
 }
 
-export function breakExports(page: Page) {
+export function rejectExports(page: Page) {
   return page.evaluate(() => {
     window.previewServices.fileExporter.writeExport = () => Promise.reject(new Error('Disk full'));
   });

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, openTab } from '../fixtures';
+import { expect, openTab, resumeApp } from '../fixtures';
 
 function getCaloriesBar(page: Page) {
   return page.getByRole('progressbar', { name: 'Calories' });
@@ -47,5 +47,5 @@ export async function chooseSwapCandidate(page: Page, name: string) {
 /** Moves the clock without firing a timer, as while the app is suspended, then resumes the app. */
 export async function resumeAppAt(page: Page, now: string) {
   await page.clock.setSystemTime(now);
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await resumeApp(page);
 }

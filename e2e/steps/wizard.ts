@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ImportedWeek } from '../../src/domain/reply/types';
 import { buildImportedWeek } from '../../test/buildImportedWeek';
-import { expect, openTab, pressButton } from '../fixtures';
+import { expect, openTab, pickFile, pressButton } from '../fixtures';
 
 /** Returns the JSON of a valid week after `changeWeek` has modified it. */
 export function buildReply(changeWeek: (week: ImportedWeek) => unknown = () => {}): string {
@@ -43,11 +43,7 @@ export async function importReply(page: Page, replyText: string) {
 }
 
 export async function pickReplyFile(page: Page, content: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import file');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'reply.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+  await pickFile(page, 'Import file', content);
 }
 
 export async function pickUnreadableFile(page: Page) {

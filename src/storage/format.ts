@@ -42,5 +42,5 @@ export function hasEveryRecipe(meals: WeekPlan['meals'], recipes: WeekPlan['reci
   return meals.every(meal => recipes[meal.recipeId]?.mealId !== undefined);
 }
 
-/** Stands for a deleted partition, because `setMany` cannot remove a key in its transaction. */
+/** Marks a deleted partition, because `setMany` cannot remove a key in its transaction. */
 export const TOMBSTONE = '{"deleted":true}';

@@ -41,8 +41,8 @@ function listMarkersNewestFirst(keys: readonly string[]) {
 }
 
 /**
- * Returns a marker that outranks every marker in `keys`. The sequence is at least `timeMs`, so it
- * also outranks the markers of earlier launches when the keys could not be listed.
+ * Returns a marker with a higher sequence than any in `keys`. The sequence is at least `timeMs`, so
+ * it also exceeds those of earlier launches when the keys could not be listed.
  */
 export function createMarkerEntry(
   datasetId: string,

@@ -59,15 +59,21 @@ test('a launch on the same day writes nothing', async () => {
   expect(setMany).not.toHaveBeenCalled();
 });
 
-test('a tick writes only the key of its plan, under 32 KB', async () => {
-  const { store, setMany, listWrites } = await openObservedStore();
+test('ticking a meal writes only the key of its plan', async () => {
+  const { store, listWrites } = await openObservedStore();
   toggleTodaysLastMeal(store);
   await waitForWrites(store);
   expect(listWrites()).toEqual([['plans/plan-2027-01-07']]);
+});
+
+test('ticking a meal writes under 32 KB', async () => {
+  const { store, setMany } = await openObservedStore();
+  toggleTodaysLastMeal(store);
+  await waitForWrites(store);
   expect(JSON.stringify(setMany.mock.calls[0]).length).toBeLessThan(32_000);
 });
 
-test('a tick does not enumerate the history', async () => {
+test('ticking a meal does not enumerate the history', async () => {
   const { store } = await openTestStore(history);
   const previous = store.getState();
   toggleTodaysLastMeal(store);
@@ -97,14 +103,14 @@ test('a meal toggle in the wizard does not rewrite the pasted reply', async () =
   expect(listWrites()).toEqual([['wizard']]);
 });
 
-test('an oversized paste is stored cut to one character over the limit', async () => {
+test('an oversized paste is truncated in storage to one character over the limit', async () => {
   const { services, store } = await openTestStore(history);
   store.dispatch(replyTextChanged('x'.repeat(3_000_000)));
   await waitForWrites(store);
   expect((await loadUserData(services)).wizard.replyText).toHaveLength(MAXIMUM_REPLY_LENGTH + 1);
 });
 
-test('the dispatches of one tick become one write, deletions included', async () => {
+test('synchronous dispatches become one write, deletions included', async () => {
   const { store, listWrites } = await openObservedStore();
   store.dispatch(saveWeighIn({ date: '2026-12-24', weightKg: 66 }));
   store.dispatch(mealDeleted('meal-1'));
@@ -115,7 +121,7 @@ test('the dispatches of one tick become one write, deletions included', async ()
   ]);
 });
 
-test('a deleted record leaves no key behind', async () => {
+test('a deleted record’s key is removed', async () => {
   const { services, store } = await openTestStore(history);
   const key = findStoredKey(services, 'meals/meal-1');
   store.dispatch(mealDeleted('meal-1'));

@@ -20,7 +20,7 @@ export function createPersistence(services: Services, getStore: () => Store<Root
   let queue: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Runs `operation` after every queued write, and holds back later writes until it settles. */
+  /** Runs `operation` after every queued write, and blocks later writes until it settles. */
   function runExclusively<Result>(operation: (open: OpenDataset) => Promise<Result>) {
     const result = queue.then(() =>
       operation({ dataset, state: getStore().getState(), unsavedChanges }),
@@ -40,7 +40,7 @@ export function createPersistence(services: Services, getStore: () => Store<Root
   }
 
   function hasUnsavedChanges(): boolean {
-    // A dataset without a profile is never stored, so it cannot outrank one that failed to load.
+    // A dataset without a profile is never stored, so it cannot supersede one that failed to load.
     return unsavedChanges.size > 0 && getStore().getState().profile !== null;
   }
 
@@ -61,7 +61,7 @@ export function createPersistence(services: Services, getStore: () => Store<Root
     }
   }
 
-  /** The write starts in a later microtask, so it includes every dispatch of the current tick. */
+  /** The write starts in a later microtask, so it includes every synchronous dispatch. */
   function save(): Promise<void> {
     return runExclusively(writeUnsavedChanges);
   }

@@ -5,7 +5,7 @@ import {
   findStoredKey,
   getUserData,
   loadUserData,
-  openAfreshAfterFailedRead,
+  reonboardAfterFailedRead,
   waitForWrites,
 } from '../../test/openTestStore';
 import { corruptionNoticeDismissed } from '../store/storage/storageSlice';
@@ -52,13 +52,13 @@ describe.each(['getAllKeys', 'getMany'] as const)('when %s fails at launch', met
     expect(await loadUserData(services)).toEqual(getUserData(history));
   });
 
-  test('onboarding afresh changes no stored entry', async () => {
-    const { services, originalEntries } = await openAfreshAfterFailedRead(history, method);
+  test('onboarding again changes no stored entry', async () => {
+    const { services, originalEntries } = await reonboardAfterFailedRead(history, method);
     expect(Object.fromEntries(services.storage.entries)).toMatchObject(originalEntries);
   });
 
-  test('the launch after onboarding afresh opens the new data and reports the old', async () => {
-    const { services } = await openAfreshAfterFailedRead(history, method);
+  test('the launch after onboarding again opens the new data and reports the old', async () => {
+    const { services } = await reonboardAfterFailedRead(history, method);
     expect((await openAppStore(services)).getState()).toMatchObject({
       profile: { storeName: 'Lidl' },
       storage: { readFailure: null, hasUnreadData: true },

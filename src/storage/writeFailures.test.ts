@@ -10,7 +10,7 @@ import {
   getUserData,
   loadUserData,
   openTestStore,
-  stallNextWrite,
+  delayNextWrite,
   toggleTodaysLastMeal,
   waitForWrites,
 } from '../../test/openTestStore';
@@ -73,7 +73,7 @@ test('a failed first write is retried in full', async () => {
 
 test('a slow write cannot overwrite a later one', async () => {
   const { services, store } = await openTestStore(history);
-  const finishWrite = stallNextWrite(services);
+  const finishWrite = delayNextWrite(services);
   toggleTodaysLastMeal(store);
   await jest.advanceTimersByTimeAsync(0);
   toggleTodaysLastMeal(store);
@@ -100,7 +100,7 @@ test.each(USER_ACTIONS.map((_, index) => index))(
   },
 );
 
-test('storage catches up with the state after any sequence of actions and failures', async () => {
+test('storage equals the state after any sequence of actions and failures', async () => {
   const step = fc.record({
     performAction: fc.constantFrom(...USER_ACTIONS),
     outcome: fc.constantFrom('succeeds', 'fails', 'failsAfterCommit'),

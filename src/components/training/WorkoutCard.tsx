@@ -64,14 +64,14 @@ export function WorkoutCard() {
   const text = useWorkoutText(status, session);
   const isTextLarge = useIsTextLarge();
   const actionLabel = ACTION_LABELS[status];
-  const openTrain = () => navigation.navigate('Tabs', { screen: 'Train' });
+  const openTrainTab = () => navigation.navigate('Tabs', { screen: 'Train' });
   const actionButton = actionLabel ? (
     <Button
       compact
       variant="secondary"
       label={actionLabel}
       aria-label={`${actionLabel} ${text.title}`}
-      onPress={openTrain}
+      onPress={openTrainTab}
     />
   ) : undefined;
   return (
@@ -85,7 +85,7 @@ export function WorkoutCard() {
             tint={status === 'rest' ? 'snackTint' : 'lunchTint'}
           />
         }
-        onPress={actionLabel ? undefined : openTrain}
+        onPress={actionLabel ? undefined : openTrainTab}
         trailing={isTextLarge ? undefined : actionButton}
       />
       {session && status === 'inProgress' && (

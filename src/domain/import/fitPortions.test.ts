@@ -14,7 +14,7 @@ const offDayArbitrary = fc
   .map(buildDay)
   .filter(day => getDeviation(day) > 0.1);
 
-test('brings any day of ordinary meals to within 5%', () => {
+test('brings any day of 300 to 1,100 kcal meals to within 5%', () => {
   fc.assert(fc.property(offDayArbitrary, day => getDeviation(fitDay(day)) <= 0.05));
 });
 
@@ -39,7 +39,7 @@ test('leaves a day within 10% unchanged', () => {
   expect(fitDay(day)).toBe(day);
 });
 
-test('trades between meals when every single step overshoots', () => {
+test('raises one meal and lowers another when every single step overshoots', () => {
   expect(getDeviation(fitDay(buildDay([1900, 1620])))).toBeLessThanOrEqual(0.05);
 });
 

@@ -23,7 +23,7 @@ function listSingleSteps(portions: Portion[]): Portion[][] {
 /**
  * Takes the step that gets closest to `targetKcal` until one step can end within tolerance, which
  * needs the fewest steps. That last step goes to the meal that has changed least. A day that
- * cannot get within tolerance is left as close as it came.
+ * cannot get within tolerance keeps its closest candidate.
  */
 function fitDay(portions: Portion[], targetKcal: number, originalPortions = portions): Portion[] {
   const getKcalError = (candidate: Portion[]) => Math.abs(sumPortions(candidate).kcal - targetKcal);

@@ -43,7 +43,7 @@ function groupByName<Entry extends Recipe>(meals: readonly Entry[]): Map<string,
 
 /**
  * Returns the meal that a name without a recipe refers to. `candidateGroups` is in order of
- * precedence. Inside a group, equal kcal tells meals of the same name apart.
+ * precedence. Inside a group, equal kcal distinguishes meals of the same name.
  */
 function findReferencedMeal(replyMeal: ImportedMeal, candidateGroups: Meal[][]): Meal | undefined {
   const candidates = candidateGroups.find(group => group.length > 0) ?? [];

@@ -2,11 +2,11 @@ import { buildPortion } from '../../../test/buildPortion';
 import { CATALOGUE_INGREDIENTS } from '../meals/catalogue';
 import { findUncoveredIngredients, listExtraIngredients } from './weekIngredients';
 
-function buildPortionOf(name, grams = 100, servings = 1) {
+function buildIngredientPortion(name, grams = 100, servings = 1) {
   return buildPortion(500, { ingredients: [{ name, grams, aisle: 'Pantry' }] }, servings);
 }
 
-function findUncovered(portion, lineNames) {
+function findUncoveredInPortion(portion, lineNames) {
   return findUncoveredIngredients(
     [[portion]],
     lineNames.map(name => ({ name })),
@@ -26,7 +26,7 @@ test.each([
   ['Strawberries', 'Strawberry punnet'],
   ['Whey protein', 'Vanilla protein powder'],
 ])('%s is covered by %s', (name, lineName) => {
-  expect(findUncovered(buildPortionOf(name), [lineName])).toEqual([]);
+  expect(findUncoveredInPortion(buildIngredientPortion(name), [lineName])).toEqual([]);
 });
 
 test.each([
@@ -36,28 +36,31 @@ test.each([
   ['Sweet potato, raw', 'Potatoes'],
   ['Peas, frozen', 'Frozen blueberries'],
 ])('%s is not covered by %s', (name, lineName) => {
-  expect(findUncovered(buildPortionOf(name), [lineName])).toHaveLength(1);
+  expect(findUncoveredInPortion(buildIngredientPortion(name), [lineName])).toHaveLength(1);
 });
 
 test('of the bundled ingredients, an empty list covers only the staples', () => {
   const covered = CATALOGUE_INGREDIENTS.filter(
-    ({ name }) => findUncovered(buildPortionOf(name), []).length === 0,
+    ({ name }) => findUncoveredInPortion(buildIngredientPortion(name), []).length === 0,
   );
   expect(covered.map(({ name }) => name).sort()).toEqual(['Black pepper', 'Salt', 'Water']);
 });
 
 test('a few grams of seasoning are not reported', () => {
-  expect(findUncovered(buildPortionOf('Paprika', 5), [])).toEqual([]);
+  expect(findUncoveredInPortion(buildIngredientPortion('Paprika', 5), [])).toEqual([]);
 });
 
 test('an uncovered ingredient is reported with the week’s total', () => {
-  const days = [[buildPortionOf('Rice', 100, 1.5)], [buildPortionOf('rice')]];
+  const days = [[buildIngredientPortion('Rice', 100, 1.5)], [buildIngredientPortion('rice')]];
   expect(findUncoveredIngredients(days, [])).toMatchObject([{ grams: 250 }]);
 });
 
 test('the extra amount is the net increase over the week', () => {
-  const originalDays = [[buildPortionOf('Rice')], [buildPortionOf('Rice')]];
-  const fittedDays = [[buildPortionOf('Rice', 100, 1.5)], [buildPortionOf('Rice', 100, 0.75)]];
+  const originalDays = [[buildIngredientPortion('Rice')], [buildIngredientPortion('Rice')]];
+  const fittedDays = [
+    [buildIngredientPortion('Rice', 100, 1.5)],
+    [buildIngredientPortion('Rice', 100, 0.75)],
+  ];
   expect(listExtraIngredients(originalDays, fittedDays)).toEqual([
     { name: 'Rice', grams: 25, aisle: 'Pantry' },
   ]);
@@ -65,6 +68,9 @@ test('the extra amount is the net increase over the week', () => {
 
 test('a smaller portion adds nothing', () => {
   expect(
-    listExtraIngredients([[buildPortionOf('Rice')]], [[buildPortionOf('Rice', 100, 0.5)]]),
+    listExtraIngredients(
+      [[buildIngredientPortion('Rice')]],
+      [[buildIngredientPortion('Rice', 100, 0.5)]],
+    ),
   ).toEqual([]);
 });

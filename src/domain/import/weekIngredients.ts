@@ -3,7 +3,7 @@ import type { Ingredient } from '../meals/types';
 import type { Portion } from '../weekPlan/plannedMeals';
 import { isStaple, listProductWords } from '../meals/productWords';
 
-/** Assistants leave a few pinches of seasoning off the list, and rightly so. */
+/** Smaller weekly totals are seasonings, which a shopping list usually omits. */
 const MINIMUM_REPORTED_GRAMS = 20;
 
 /** Returns the week's total of each ingredient in whole grams, keyed by normalised name. */

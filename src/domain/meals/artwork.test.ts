@@ -51,7 +51,7 @@ describe('getMealArtwork', () => {
     ['Chicken tikka wrap', 'burrito'],
     ['Tuna salad sandwich', 'sandwich'],
     ['Burger with a side salad', 'hamburger'],
-  ])('takes the dish that "%s" is', (name, expectedImage) => {
+  ])('uses the dish of "%s" as the main image', (name, expectedImage) => {
     expect(getMealArtwork(buildRecipe({ name }))[0]).toBe(expectedImage);
   });
 

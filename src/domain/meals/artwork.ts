@@ -13,7 +13,7 @@ const DEFAULT_ARTWORK: Record<MealType, string[]> = {
   shake: ['cup-with-straw', 'glass-of-milk', 'ice'],
 };
 
-/** Images that do not read as a meal. One is the main image only if no other keyword matches. */
+/** Images that do not depict a meal. One is the main image only if no other keyword matches. */
 const SIDE_IMAGES = new Set([
   'amphora',
   'bowl-with-spoon',

@@ -11,8 +11,8 @@ test('finds nothing for the name of an object property', () => {
 });
 
 test('suggests a word that starts with the query before a word that contains it', () => {
-  const names = suggestNames('corn');
-  expect(names.indexOf('Sweetcorn, frozen')).toBeGreaterThan(names.indexOf('Popping corn, dry'));
+  const expectedOrder = ['Popping corn, dry', 'Sweetcorn, frozen'];
+  expect(suggestNames('corn').filter(name => expectedOrder.includes(name))).toEqual(expectedOrder);
 });
 
 test('suggests the singular for a plural', () => {

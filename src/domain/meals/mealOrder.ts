@@ -9,7 +9,7 @@ export function sortNewestFirst(meals: readonly Meal[]): Meal[] {
   );
 }
 
-/** Returns one meal of each type in turn, so that any screenful of the result shows every type. */
+/** Returns one meal of each type in turn, so that consecutive meals cover every type. */
 export function interleaveByType(meals: readonly Meal[]): Meal[] {
   return MEAL_TYPES.flatMap(type =>
     meals.filter(meal => meal.type === type).map((meal, index) => ({ meal, index })),

@@ -8,11 +8,11 @@ import { parseMealForm } from './parseMealForm';
 const MEAL = buildMeal({ artwork: ['pot-of-food', 'potato', 'carrot'] });
 const MACRO_INPUTS = { kcal: '800', proteinG: '42', carbsG: '86', fatG: '32' };
 
-const parseWith = (changes: Partial<MealFormValues>) =>
+const parseFormWith = (changes: Partial<MealFormValues>) =>
   parseMealForm({ ...createMealFormValues(MEAL), ...changes }, MEAL);
 const buildRows = (name: string, grams: string) => ({ ingredients: [{ key: 7, name, grams }] });
 
-test('an unchanged form gives back every catalogue meal', () => {
+test('an unchanged form reproduces every catalogue meal', () => {
   for (const meal of CATALOGUE_MEALS) {
     const { id, source } = meal;
     const result = parseMealForm(createMealFormValues(meal), meal);
@@ -50,7 +50,7 @@ test.each<[string, Partial<MealFormValues>, object]>([
   ['a blank ingredient row', buildRows(' ', ''), { ingredients: [] }],
   ['a blank step', { steps: [{ key: 0, text: '\n' }] }, { steps: [] }],
 ])('accepts %s', (_, changes, expectedContent) => {
-  expect(parseWith(changes)).toMatchObject({ ok: true, content: expectedContent });
+  expect(parseFormWith(changes)).toMatchObject({ ok: true, content: expectedContent });
 });
 
 test.each<[string, Partial<MealFormValues>, object]>([
@@ -69,7 +69,7 @@ test.each<[string, Partial<MealFormValues>, object]>([
     { kcal: 'Enter 1 to 3,000 kcal.' },
   ],
 ])('refuses %s', (_, changes, expectedErrors) => {
-  expect(parseWith(changes)).toEqual({ ok: false, errors: expectedErrors });
+  expect(parseFormWith(changes)).toEqual({ ok: false, errors: expectedErrors });
 });
 
 test.each([
@@ -77,9 +77,11 @@ test.each([
   ['apple', 'Produce'],
   ['Gran’s chutney', 'Other'],
 ])('%s is in the aisle %s', (name, aisle) => {
-  expect(parseWith(buildRows(name, '50'))).toMatchObject({ content: { ingredients: [{ aisle }] } });
+  expect(parseFormWith(buildRows(name, '50'))).toMatchObject({
+    content: { ingredients: [{ aisle }] },
+  });
 });
 
 test('a renamed meal loses its artwork', () => {
-  expect(parseWith({ name: 'Fish pie' })).toMatchObject({ content: { artwork: undefined } });
+  expect(parseFormWith({ name: 'Fish pie' })).toMatchObject({ content: { artwork: undefined } });
 });

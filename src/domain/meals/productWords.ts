@@ -43,7 +43,7 @@ export function listProductWords(name: string): string[] {
   return productWords;
 }
 
-/** Returns true for what every kitchen has, such as water and salt. */
+/** Returns true if every product word of `name` is in `STAPLES`, as for water and salt. */
 export function isStaple(name: string): boolean {
   const words = listProductWords(name);
   return words.length > 0 && words.every(word => STAPLES.has(word));

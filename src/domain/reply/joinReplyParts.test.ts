@@ -7,7 +7,7 @@ import {
   readWeek,
   replaceFirst,
   WEEK,
-  writeWeek,
+  serializeWeek,
 } from '../../../test/replyFixtures';
 import { joinReplyParts, mergePastedReply } from './joinReplyParts';
 
@@ -87,7 +87,7 @@ describe('joining', () => {
   });
 
   test('continues a long step whose rest reads as prose', () => {
-    const json = writeWeek({
+    const json = serializeWeek({
       prep: [{ text: `Cook and ${'stir and wait '.repeat(30)}.`, minutes: 5 }],
     });
     expect(readWeek(joinReplyParts(...splitAfter(json, 'Cook and ')))).toEqual(JSON.parse(json));
@@ -99,7 +99,7 @@ describe('joining', () => {
   });
 
   test('does not take a repeated day for an overlap', () => {
-    const json = writeWeek({ days: Array(7).fill(WEEK.days[0]) });
+    const json = serializeWeek({ days: Array(7).fill(WEEK.days[0]) });
     const reply = joinReplyParts(json.slice(0, 5000), json.slice(5000));
     expect(readWeek(reply)).toEqual(JSON.parse(json));
   });
@@ -111,7 +111,7 @@ describe('joining', () => {
     ]);
   });
 
-  test('does not let a comment at the cut swallow the next line', () => {
+  test('ends a comment at the cut before the next part', () => {
     expect(readWeek(joinReplyParts(`${first} // produce`, rest))).toEqual(WEEK);
   });
 
@@ -125,7 +125,7 @@ describe('joining', () => {
 
   test('merges two complete objects that share the week', () => {
     const firstJson = JSON.stringify({ weekStart: WEEK.weekStart, days: WEEK.days.slice(0, 4) });
-    const restJson = writeWeek({ weekStart: undefined, days: WEEK.days.slice(4) });
+    const restJson = serializeWeek({ weekStart: undefined, days: WEEK.days.slice(4) });
     expect(readWeek(joinReplyParts(firstJson, restJson))).toEqual(WEEK);
   });
 

@@ -4,8 +4,8 @@ import {
   readWeek,
   replaceFirst,
   WEEK,
-  writeFirstValue,
-  writeWeek,
+  serializeWithFirstValue,
+  serializeWeek,
 } from '../../../test/replyFixtures';
 
 describe('placeholders', () => {
@@ -35,7 +35,7 @@ describe('placeholders', () => {
     { sameAs: 'Monday' },
     { meals: [], note: 'identical to Tuesday' },
   ])('%j for a day is refused', day => {
-    const reply = writeWeek({ days: [...WEEK.days.slice(0, 6), day] });
+    const reply = serializeWeek({ days: [...WEEK.days.slice(0, 6), day] });
     expect(readErrors(reply)).toMatchObject([{ code: 'placeholder', path: 'days[6]' }]);
   });
 
@@ -50,11 +50,13 @@ describe('placeholders', () => {
     ['text', '"[Add remaining prep steps here]"'],
     ['ingredients', '[{"sameAs":"Monday"}]'],
   ])('%s written as %s is refused', (key, source) => {
-    expect(readErrors(writeFirstValue(key, source))).toMatchObject([{ code: 'placeholder' }]);
+    expect(readErrors(serializeWithFirstValue(key, source))).toMatchObject([
+      { code: 'placeholder' },
+    ]);
   });
 
   test('a note that the list was shortened is refused', () => {
-    const reply = writeWeek({ note: 'Shopping list truncated for brevity' });
+    const reply = serializeWeek({ note: 'Shopping list truncated for brevity' });
     expect(readErrors(reply)).toMatchObject([{ code: 'placeholder' }]);
   });
 

@@ -13,7 +13,7 @@ export function normalizeKey(key: string): string {
   return key.toLowerCase().replace(/[\s_\-().*]/g, '');
 }
 
-/** Normalized keys that stand for a field, in order of precedence. */
+/** Normalized keys that are accepted for a field, in order of precedence. */
 const FIELD_KEYS = {
   weekStart: ['weekstart', 'weekstartdate', 'weekstarting', 'startdate', 'weekof'],
   days: ['days', 'dailyplans', 'dailymeals'],

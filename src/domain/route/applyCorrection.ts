@@ -115,7 +115,7 @@ function correctFormulaBasis(route: RouteState, context: CorrectionContext): Rou
 
 const CORRECTION_STEPS = [reopenPhase, revertAdjustments, correctStartWeight, correctFormulaBasis];
 
-/** Reverts what rested on an edited or deleted weigh-in, then reviews the corrected data. */
+/** Reverts what depended on an edited or deleted weigh-in, then reviews the corrected data. */
 export function applyCorrection(route: RouteState, context: CorrectionContext): RouteState {
   const correctedRoute = CORRECTION_STEPS.reduce((result, step) => step(result, context), route);
   const isChanged = correctedRoute !== route;

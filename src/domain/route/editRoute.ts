@@ -50,7 +50,7 @@ export function canSkipCut(phases: readonly Phase[], goalWeightKg: number): bool
   return isCutDue(phases) || (phase.type === 'cut' && phase.targetWeightKg < goalWeightKg);
 }
 
-/** Heads straight for the goal from today. Returns `route` if there is no cut to skip. */
+/** Starts the direct phase to the goal today. Returns `route` if there is no cut to skip. */
 export function skipCurrentCut(route: RouteState, context: RouteContext): RouteState {
   const input = getRouteInput(route, context);
   if (!canSkipCut(route.phases, input.goalWeightKg)) {

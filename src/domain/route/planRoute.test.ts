@@ -5,25 +5,25 @@ import { planRoute } from './planRoute';
 
 const startDate = '2027-01-11';
 
-function planAt180Cm(weightKg, goalWeightKg) {
+function planRouteAt180Cm(weightKg, goalWeightKg) {
   return planRoute({ heightCm: 180, weightKg, goalWeightKg, startDate });
 }
 
 function summarizeRoute(weightKg, goalWeightKg) {
-  return planAt180Cm(weightKg, goalWeightKg)
+  return planRouteAt180Cm(weightKg, goalWeightKg)
     .map(phase => `${phase.type} ${phase.targetWeightKg.toFixed(1)}`)
     .join(', ');
 }
 
 describe('planRoute', () => {
-  it('alternates 24-week bulks and 4-week cuts up to the goal', () => {
+  test('alternates 24-week bulks and 4-week cuts up to the goal', () => {
     expect(summarizeRoute(65, 75)).toBe(
       'bulk 70.5, cut 68.3, bulk 74.1, cut 71.9, bulk 75.0, maintain 75.0',
     );
   });
 
-  it('estimates each end date from the weekly rate', () => {
-    expect(planAt180Cm(65, 75).map(phase => phase.estEndDate)).toEqual([
+  test('estimates each end date from the weekly rate', () => {
+    expect(planRouteAt180Cm(65, 75).map(phase => phase.estEndDate)).toEqual([
       '2027-06-28',
       '2027-07-26',
       '2028-01-10',
@@ -33,11 +33,11 @@ describe('planRoute', () => {
     ]);
   });
 
-  it('activates only the first phase', () => {
-    expect(planAt180Cm(65, 68).map(phase => phase.status)).toEqual(['active', 'planned']);
+  test('activates only the first phase', () => {
+    expect(planRouteAt180Cm(65, 68).map(phase => phase.status)).toEqual(['active', 'planned']);
   });
 
-  it.each([
+  test.each([
     ['bulks first between BMI 24 and 25 if the goal is higher', 80, 83, 'bulk 83.0, maintain 83.0'],
     ['cuts to BMI 24 first from BMI 25', 81, 83, 'cut 77.8, bulk 83.0, maintain 83.0'],
     [
@@ -76,11 +76,11 @@ describe('every accepted route', () => {
 
   const filterByType = (phases, type) => phases.filter(phase => phase.type === type);
 
-  it('has fewer than 80 phases', () => {
+  test('has fewer than 80 phases', () => {
     assertForAllRoutes(phases => phases.length < 80);
   });
 
-  it('ends in maintain at the goal', () => {
+  test('ends in maintain at the goal', () => {
     assertForAllRoutes((phases, { goalWeightKg }) => {
       expect(phases.at(-1)).toMatchObject({
         type: 'maintain',
@@ -92,7 +92,7 @@ describe('every accepted route', () => {
     });
   });
 
-  it('starts each phase where the previous one ends', () => {
+  test('starts each phase where the previous one ends', () => {
     assertForAllRoutes(phases =>
       phases.slice(1).every((phase, previousIndex) => {
         const { estEndDate, targetWeightKg } = phases[previousIndex];
@@ -101,23 +101,23 @@ describe('every accepted route', () => {
     );
   });
 
-  it('has unique phase ids', () => {
+  test('has unique phase ids', () => {
     assertForAllRoutes(phases => new Set(phases.map(phase => phase.id)).size === phases.length);
   });
 
-  it('has no upward cut', () => {
+  test('has no upward cut', () => {
     assertForAllRoutes(phases =>
       filterByType(phases, 'cut').every(cut => cut.targetWeightKg < cut.startWeightKg),
     );
   });
 
-  it('has no downward bulk', () => {
+  test('has no downward bulk', () => {
     assertForAllRoutes(phases =>
       filterByType(phases, 'bulk').every(bulk => bulk.targetWeightKg > bulk.startWeightKg),
     );
   });
 
-  it('has no bulk over 24 weeks', () => {
+  test('has no bulk over 24 weeks', () => {
     assertForAllRoutes(phases =>
       filterByType(phases, 'bulk').every(
         bulk => countDaysBetween(bulk.startDate, bulk.estEndDate) <= 24 * 7,
@@ -125,7 +125,7 @@ describe('every accepted route', () => {
     );
   });
 
-  it('never cuts to under BMI 18.5', () => {
+  test('never cuts to under BMI 18.5', () => {
     assertForAllRoutes((phases, { heightCm }) =>
       filterByType(phases, 'cut').every(
         cut => cut.targetWeightKg / (heightCm / 100) ** 2 >= 18.5 - 1e-9,

@@ -47,14 +47,14 @@ export function calculateBulkTarget(startWeightKg: number, goalWeightKg: number)
   return Math.min(goalWeightKg, projectWeight('bulk', startWeightKg, MAXIMUM_BULK_WEEK_COUNT));
 }
 
-/** Returns a cut of `weekCount` weeks between two bulks, or null if the user is too lean for one. */
+/** Returns a cut of `weekCount` weeks between two bulks, or null under `TIMED_CUT_MINIMUM_BMI`. */
 export function createTimedCut(input: RouteInput, weekCount: number): Phase | null {
   return input.weightKg < calculateWeightAtBmi(TIMED_CUT_MINIMUM_BMI, input.heightCm)
     ? null
     : createPhase('cut', input, projectWeight('cut', input.weightKg, weekCount), weekCount);
 }
 
-/** Returns the phase that heads straight for the goal. A cut stops at `MINIMUM_BMI`. */
+/** Returns the phase toward the goal, without an opening cut. A cut stops at `MINIMUM_BMI`. */
 export function createDirectPhase(input: RouteInput): Phase {
   const { heightCm, weightKg, goalWeightKg } = input;
   if (goalWeightKg > weightKg) {

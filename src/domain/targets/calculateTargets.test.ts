@@ -15,7 +15,7 @@ const acceptedInput = fc.record({
 });
 
 describe('calculateTargets', () => {
-  it('adds 300 kcal to the TDEE in a bulk', () => {
+  test('adds 300 kcal to the TDEE in a bulk', () => {
     expect(calculateTargets({ ...LIFTER, phaseType: 'bulk' })).toEqual({
       kcal: 2870,
       proteinG: 130,
@@ -24,11 +24,11 @@ describe('calculateTargets', () => {
     });
   });
 
-  it('subtracts 500 kcal in a cut', () => {
+  test('subtracts 500 kcal in a cut', () => {
     expect(calculateTargets({ ...LIFTER, phaseType: 'cut' }).kcal).toBe(2070);
   });
 
-  it('applies the same macro rule to the bare TDEE in maintain', () => {
+  test('applies the same macro rule to the bare TDEE in maintain', () => {
     expect(calculateTargets({ ...LIFTER, phaseType: 'maintain' })).toEqual({
       kcal: 2570,
       proteinG: 130,
@@ -37,32 +37,32 @@ describe('calculateTargets', () => {
     });
   });
 
-  it('uses the female BMR offset', () => {
+  test('uses the female BMR offset', () => {
     expect(calculateTargets({ ...LIFTER, sex: 'female', phaseType: 'bulk' }).kcal).toBe(2610);
   });
 
-  it.each([
+  test.each([
     ['female', 1200],
     ['male', 1500],
   ])('raises a %s cut to the minimum of %i kcal', (sex, expectedKcal) => {
     expect(calculateTargets({ ...SMALL_WOMAN, sex, phaseType: 'cut' }).kcal).toBe(expectedKcal);
   });
 
-  it('adds a positive adjustment on top of the minimum', () => {
+  test('adds a positive adjustment on top of the minimum', () => {
     const input = { ...SMALL_WOMAN, phaseType: 'cut', adjustmentKcal: 100 };
     expect(calculateTargets(input).kcal).toBe(1300);
   });
 
-  it.each(['bulk', 'cut'])('stops a negative adjustment at the minimum in a %s', phaseType => {
+  test.each(['bulk', 'cut'])('stops a negative adjustment at the minimum in a %s', phaseType => {
     expect(calculateTargets({ ...SMALL_WOMAN, phaseType, adjustmentKcal: -600 }).kcal).toBe(1200);
   });
 
-  it('lowers fat to 20% of kcal when carbs would be negative', () => {
+  test('lowers fat to 20% of kcal when carbs would be negative', () => {
     const targets = calculateTargets({ ...SMALL_WOMAN, weightKg: 120, phaseType: 'cut' });
     expect(targets).toEqual({ kcal: 1510, proteinG: 240, fatG: 34, carbsG: 61 });
   });
 
-  it('returns macros that add up to the kcal for every accepted profile', () => {
+  test('returns macros that add up to the kcal for every accepted profile', () => {
     fc.assert(
       fc.property(acceptedInput, input => {
         const targets = calculateTargets(input);
@@ -71,7 +71,7 @@ describe('calculateTargets', () => {
     );
   });
 
-  it('returns non-negative integers at any adjustment', () => {
+  test('returns non-negative integers at any adjustment', () => {
     fc.assert(
       fc.property(acceptedInput, fc.constantFrom(-600, 600), (input, adjustmentKcal) =>
         Object.values(calculateTargets({ ...input, adjustmentKcal })).every(

@@ -15,7 +15,7 @@ function buildAdjustment(phaseType, trendPct, kcal) {
 }
 
 describe('describeTargetsChange', () => {
-  it.each([
+  test.each([
     ['bulk', 0, 150, 'Your weight was flat for 2 weeks: +150\u00A0kcal'],
     ['bulk', -0.3, 150, 'Your weight went down for 2 weeks: +150\u00A0kcal'],
     ['bulk', 0.8, -100, 'You gained weight faster than planned for 2 weeks: −100\u00A0kcal'],
@@ -27,20 +27,20 @@ describe('describeTargetsChange', () => {
     ]);
   });
 
-  it('splits the kcal between an adjustment and the formula', () => {
+  test('splits the kcal between an adjustment and the formula', () => {
     const reasons = [buildAdjustment('bulk', 0, 150), { kind: 'weight', weightKg: 64.6 }];
     expect(describeChange(140, reasons)[1]).toBe(
       'Your 7-day average moved to 64.6 kg: −10\u00A0kcal',
     );
   });
 
-  it('omits the kcal when only a macro changed', () => {
+  test('omits the kcal when only a macro changed', () => {
     expect(describeChange(0, [{ kind: 'profile' }])).toEqual(['You changed your profile']);
   });
 });
 
 describe('describeMacroChanges', () => {
-  it('lists only the macros that changed', () => {
+  test('lists only the macros that changed', () => {
     const targets = { ...PREVIOUS, carbsG: 474, fatG: 62 };
     expect(describeMacroChanges(targets, PREVIOUS)).toBe('Carbs +30 g · Fat −2 g');
   });
@@ -54,10 +54,10 @@ describe('summarizeTargetsChange', () => {
     adherence,
   });
   const firstRow = buildRow(2870, { kind: 'onboarding' });
-  const buildRise = adherence => buildRow(3020, buildAdjustment('bulk', 0, 150), adherence);
+  const buildIncreaseRow = adherence => buildRow(3020, buildAdjustment('bulk', 0, 150), adherence);
 
-  it('keeps the reason of an earlier unseen change', () => {
-    const rows = [firstRow, buildRise(), buildRow(3030, { kind: 'profile' })];
+  test('keeps the reason of an earlier unseen change', () => {
+    const rows = [firstRow, buildIncreaseRow(), buildRow(3030, { kind: 'profile' })];
     expect(summarizeTargetsChange(rows, 1)).toMatchObject({
       previousKcal: 2870,
       kcal: 3030,
@@ -68,22 +68,22 @@ describe('summarizeTargetsChange', () => {
     });
   });
 
-  it('returns null when every row has been seen', () => {
-    expect(summarizeTargetsChange([firstRow, buildRise()], 2)).toBeNull();
+  test('returns null when every row has been seen', () => {
+    expect(summarizeTargetsChange([firstRow, buildIncreaseRow()], 2)).toBeNull();
   });
 
-  it('returns null when a correction cancels the change', () => {
-    const rows = [firstRow, buildRise(), buildRow(2870, { kind: 'correction' })];
+  test('returns null when a correction cancels the change', () => {
+    const rows = [firstRow, buildIncreaseRow(), buildRow(2870, { kind: 'correction' })];
     expect(summarizeTargetsChange(rows, 1)).toBeNull();
   });
 
-  it('gives advice at an adherence under 80%', () => {
-    expect(summarizeTargetsChange([firstRow, buildRise(0.799)], 1).advice).toMatch(
+  test('gives advice at an adherence under 80%', () => {
+    expect(summarizeTargetsChange([firstRow, buildIncreaseRow(0.799)], 1).advice).toMatch(
       /You ticked 79%/,
     );
   });
 
-  it.each([0.8, null])('gives no advice at an adherence of %s', adherence => {
-    expect(summarizeTargetsChange([firstRow, buildRise(adherence)], 1).advice).toBeNull();
+  test.each([0.8, null])('gives no advice at an adherence of %s', adherence => {
+    expect(summarizeTargetsChange([firstRow, buildIncreaseRow(adherence)], 1).advice).toBeNull();
   });
 });

@@ -10,7 +10,7 @@ function calculateRate(scenario, dayIndexes, weeklyKg) {
 }
 
 describe('calculateWeeklyRate', () => {
-  it.each([
+  test.each([
     [0, 'slow'],
     [0.23, 'onPace'],
     [0.5, 'fast'],
@@ -21,15 +21,15 @@ describe('calculateWeeklyRate', () => {
     });
   });
 
-  it('gives no verdict on an off-pace rate from only two weigh-ins', () => {
+  test('returns a null pace for an off-pace rate from only two weigh-ins', () => {
     expect(calculateRate(createBodyScenario(), [-7, 0], 0.9).pace).toBeNull();
   });
 
-  it('returns null with under a week of weigh-ins', () => {
+  test('returns null with under a week of weigh-ins', () => {
     expect(calculateRate(createBodyScenario(), [-6, -3, 0], 0.2)).toBeNull();
   });
 
-  it('ignores the weigh-ins of an earlier phase', () => {
+  test('ignores the weigh-ins of an earlier phase', () => {
     const scenario = createBodyScenario();
     scenario.openApp(168);
     scenario.dispatch(skipCut());

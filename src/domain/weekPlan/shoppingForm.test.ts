@@ -32,7 +32,7 @@ test.each([
   expect(parseForm(overrides).errors[field]).toContain(expectedMessage);
 });
 
-test('an unedited form gives back the item’s fields', () => {
+test('an unedited form reproduces the item’s fields', () => {
   const fields = { name: 'Oats', qty: 1112.25, unit: 'g', aisle: 'Pantry', price: 1.5 };
   expect(parseShoppingForm(toShoppingForm(fields), 'USD').fields).toEqual(fields);
 });

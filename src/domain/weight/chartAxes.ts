@@ -10,12 +10,12 @@ const MONTH_LABELS_FROM_DAY_COUNT = 180;
 export function calculateWeightTicks(weightsKg: readonly number[]): number[] {
   const spanKg = Math.max(...weightsKg) - Math.min(...weightsKg);
   const paddingKg = Math.max(0, MINIMUM_SPAN_KG - spanKg) / 2;
-  const countIntervals = (stepKg: number) => {
+  const fitAxis = (stepKg: number) => {
     const firstIndex = Math.floor((Math.min(...weightsKg) - paddingKg) / stepKg);
     const lastIndex = Math.ceil((Math.max(...weightsKg) + paddingKg) / stepKg);
     return { stepKg, firstIndex, intervalCount: lastIndex - firstIndex };
   };
-  const candidates = WEIGHT_STEPS_KG.map(countIntervals);
+  const candidates = WEIGHT_STEPS_KG.map(fitAxis);
   const { stepKg, firstIndex, intervalCount } =
     candidates.find(candidate => candidate.intervalCount <= MAXIMUM_INTERVAL_COUNT) ??
     candidates.at(-1)!;

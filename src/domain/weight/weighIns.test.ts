@@ -17,7 +17,7 @@ const history = fc.uniqueArray(dayIndex).map(dayIndexes =>
 const anyDate = dayIndex.map(index => addDays(BASE_DATE, index));
 
 describe('weigh-in lookups', () => {
-  it('getWeighInsBetween equals a linear scan', () => {
+  test('getWeighInsBetween equals a linear scan', () => {
     fc.assert(
       fc.property(history, anyDate, anyDate, (weighIns, startDate, endDate) => {
         const expected = Object.values(weighIns)
@@ -28,7 +28,7 @@ describe('weigh-in lookups', () => {
     );
   });
 
-  it('findLatestWeighIn equals a linear scan', () => {
+  test('findLatestWeighIn equals a linear scan', () => {
     fc.assert(
       fc.property(history, anyDate, (weighIns, endDate) => {
         const expected = Object.values(weighIns)
@@ -43,21 +43,21 @@ describe('weigh-in lookups', () => {
 describe('getAverageWeight', () => {
   const weighIns = buildWeighIns(BASE_DATE, [-7, -6, 0], index => 70 + index);
 
-  it('averages 7 days across a year boundary', () => {
+  test('averages 7 days across a year boundary', () => {
     expect(getAverageWeight(weighIns, BASE_DATE)).toBe(67);
   });
 
-  it('keeps the last average while there is no new weigh-in', () => {
+  test('keeps the last average while there is no new weigh-in', () => {
     expect(getAverageWeight(weighIns, '2027-03-01')).toBe(67);
   });
 
-  it('returns the first weight for an earlier date', () => {
+  test('returns the first weight for an earlier date', () => {
     expect(getAverageWeight(weighIns, '2026-01-01')).toBe(63);
   });
 });
 
 describe('fitTrend', () => {
-  it('returns the least-squares slope and its standard error', () => {
+  test('returns the least-squares slope and its standard error', () => {
     const weightsKg = [99, 101, 99, 101];
     const trend = fitTrend(
       buildWeighIns(BASE_DATE, [0, 7, 14, 21], day => weightsKg[day / 7])[2027],
@@ -72,7 +72,7 @@ describe('findJumpReference', () => {
   const findReferenceKg = (date, weightKg) =>
     findJumpReference(weighIns, { date, weightKg })?.weightKg;
 
-  it.each([
+  test.each([
     [103, undefined],
     [103.1, 100],
     [96.9, 100],
@@ -80,11 +80,11 @@ describe('findJumpReference', () => {
     expect(findReferenceKg('2027-01-05', weightKg)).toBe(expectedKg);
   });
 
-  it('compares an entry before the first weigh-in with that weigh-in', () => {
+  test('compares an entry before the first weigh-in with that weigh-in', () => {
     expect(findReferenceKg('2026-12-01', 110)).toBe(100);
   });
 
-  it('ignores the weigh-in that is being corrected', () => {
+  test('ignores the weigh-in that is being corrected', () => {
     expect(findReferenceKg('2027-01-13', 100.5)).toBeUndefined();
   });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildWeighIns } from '../../../test/buildWeighIns';
-import { listDays } from '../../../test/createBodyScenario';
+import { listIntegers } from '../../../test/createBodyScenario';
 import { addDays } from '../common/dates';
 import { calculateWeightTicks, formatDateTicks } from './chartAxes';
 import { formatWeightValue } from './formatWeight';
@@ -11,34 +11,34 @@ const buildSeries = (dayIndexes, range, getWeightKg) =>
   buildWeightSeries(buildWeighIns(TODAY, dayIndexes, getWeightKg), TODAY, range);
 
 describe('buildWeightSeries', () => {
-  it('spans 7 days for a single weigh-in', () => {
+  test('spans 7 days for a single weigh-in', () => {
     expect(buildSeries([0], 'all')).toMatchObject({ startDate: '2027-06-09', endDate: TODAY });
   });
 
-  it('averages over weigh-ins from before the range', () => {
+  test('averages over weigh-ins from before the range', () => {
     const { points } = buildSeries([-31, -30], 'month', index => (index === -31 ? 60 : 62));
     expect(points).toMatchObject([{ weightKg: 62, averageKg: 61 }]);
   });
 
-  it('downsamples ten years and keeps both ends', () => {
-    const { points, weighInCount } = buildSeries(listDays(-3649, 0), 'all');
+  test('downsamples ten years and keeps both ends', () => {
+    const { points, weighInCount } = buildSeries(listIntegers(-3649, 0), 'all');
     expect(weighInCount).toBe(3650);
     expect(points).toHaveLength(MAXIMUM_POINT_COUNT);
     expect([points[0].date, points.at(-1).date]).toEqual([addDays(TODAY, -3649), TODAY]);
   });
 
-  it('marks the point after a gap of over two weeks', () => {
+  test('marks the point after a gap of over two weeks', () => {
     const { points } = buildSeries([-29, -15, 0], 'month');
     expect(points.map(point => point.isAfterGap)).toEqual([false, false, true]);
   });
 
-  it('marks no gap between downsampled weekly weigh-ins', () => {
-    const { points } = buildSeries(listDays(-3640, 0, 7), 'all');
+  test('marks no gap between downsampled weekly weigh-ins', () => {
+    const { points } = buildSeries(listIntegers(-3640, 0, 7), 'all');
     expect(points.filter(point => point.isAfterGap)).toEqual([]);
   });
 
-  it('reads no year between the first weigh-in and the range', () => {
-    const weighIns = buildWeighIns(TODAY, listDays(-1500, 0));
+  test('reads no year between the first weigh-in and the range', () => {
+    const weighIns = buildWeighIns(TODAY, listIntegers(-1500, 0));
     const readYear = jest.fn();
     Object.defineProperty(weighIns, '2025', { get: readYear });
     buildWeightSeries(weighIns, TODAY, 'year');
@@ -47,7 +47,7 @@ describe('buildWeightSeries', () => {
 });
 
 describe('describeWeightSeries', () => {
-  it.each([
+  test.each([
     [[-40], 'Weight chart. No weigh-ins in this period.'],
     [[0], 'Weight chart, 1 weigh-in. Your 7-day average was 66.0 kg on 15 Jun 2027.'],
     [
@@ -66,7 +66,7 @@ describe('the chart axes', () => {
     { minLength: 1, maxLength: 3 },
   );
 
-  it('enclose every weight', () => {
+  test('enclose every weight', () => {
     fc.assert(
       fc.property(weights, weightsKg => {
         const ticks = calculateWeightTicks(weightsKg);
@@ -75,7 +75,7 @@ describe('the chart axes', () => {
     );
   });
 
-  it('have 3 to 6 distinct weight labels', () => {
+  test('have 3 to 6 distinct weight labels', () => {
     fc.assert(
       fc.property(weights, weightsKg => {
         const labels = calculateWeightTicks(weightsKg).map(formatWeightValue);
@@ -84,7 +84,7 @@ describe('the chart axes', () => {
     );
   });
 
-  it('have three distinct date labels', () => {
+  test('have three distinct date labels', () => {
     fc.assert(
       fc.property(fc.integer({ min: 6, max: 800 }), dayCount => {
         return new Set(formatDateTicks(addDays(TODAY, -dayCount), TODAY)).size === 3;

@@ -70,9 +70,9 @@ export function describeWeightSeries({ points, weighInCount }: WeightSeries): st
   }
   const describePoint = ({ averageKg, date }: WeightPoint) =>
     `${formatWeight(averageKg)} on ${formatDate(date, 'dayMonthYear')}`;
-  const course =
+  const changeText =
     firstPoint === lastPoint
       ? `was ${describePoint(firstPoint)}`
       : `went from ${describePoint(firstPoint)} to ${describePoint(lastPoint)}`;
-  return `Weight chart, ${formatCount(weighInCount, 'weigh-in')}. Your 7-day average ${course}.`;
+  return `Weight chart, ${formatCount(weighInCount, 'weigh-in')}. Your 7-day average ${changeText}.`;
 }

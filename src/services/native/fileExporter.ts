@@ -20,7 +20,7 @@ async function deleteExports(): Promise<void> {
 export const fileExporter: FileExporter = {
   async writeExport(fileName, text) {
     const path = `${EXPORT_DIRECTORY}/${fileName}`;
-    // The user cannot reach this directory, so earlier exports would only fill the phone.
+    // The user cannot reach this directory, so earlier exports would only use storage.
     await deleteExports();
     await mkdir(EXPORT_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
     await writeFile(path, text, 'utf8');

@@ -46,6 +46,7 @@ test('rejects and deletes the copy when the read fails', async () => {
 
 test('reads an empty file as empty text without copying it', async () => {
   expect(await pickFileOfSize(0)).toEqual({ status: 'read', text: '' });
+  expect(documentPicker.keepLocalCopy).not.toHaveBeenCalled();
 });
 
 test('does not copy a file over maximumBytes', async () => {

@@ -1,4 +1,4 @@
-import { createBodyScenario, listDays } from '../../../test/createBodyScenario';
+import { createBodyScenario, listIntegers } from '../../../test/createBodyScenario';
 import { isCutDue } from '../../domain/route/phases';
 import { skipCut, startCut } from './thunks';
 
@@ -13,13 +13,13 @@ function createCutDueScenario() {
 }
 
 describe('ending a phase by weight', () => {
-  it('ignores two weigh-ins past the target', () => {
+  test('ignores two weigh-ins past the target', () => {
     const scenario = createBodyScenario({ goalWeightKg: 66 });
     scenario.logWeights([30, 31], 66.2);
     expect(listStatuses(scenario)).toEqual(['bulk active', 'maintain planned']);
   });
 
-  it.each([
+  test.each([
     ['three weigh-ins in 7 days', [30, 31, 32]],
     ['two consecutive weekly averages', [30, 37]],
   ])('accepts %s', (_, dayIndexes) => {
@@ -28,13 +28,13 @@ describe('ending a phase by weight', () => {
     expect(listStatuses(scenario)).toEqual(['bulk done', 'maintain active']);
   });
 
-  it('ignores two weekly averages with an empty week between them', () => {
+  test('ignores two weekly averages with an empty week between them', () => {
     const scenario = createBodyScenario({ goalWeightKg: 66 });
     scenario.logWeights([30, 44], 66.2);
     expect(scenario.getPhase().type).toBe('bulk');
   });
 
-  it('shows the goal card and sets maintain targets at the goal', () => {
+  test('shows the goal card and sets maintain targets at the goal', () => {
     const scenario = createBodyScenario({ goalWeightKg: 66 });
     scenario.logWeights([30, 31, 32], 66.2);
     expect(scenario.getRoute().isGoalCardVisible).toBe(true);
@@ -44,13 +44,13 @@ describe('ending a phase by weight', () => {
     });
   });
 
-  it('maintains after a cut that passes the goal', () => {
+  test('maintains after a cut that passes the goal', () => {
     const scenario = createBodyScenario({ weightKg: 76, goalWeightKg: 74 });
     scenario.logWeights([30, 31, 32], 73.5);
     expect(scenario.getPhase()).toMatchObject({ type: 'maintain', targetWeightKg: 74 });
   });
 
-  it('re-plans from the actual weight', () => {
+  test('re-plans from the actual weight', () => {
     const scenario = createBodyScenario({ weightKg: 82, goalWeightKg: 83 });
     scenario.logWeights([50, 51, 52], 77);
     expect(scenario.getPhase()).toMatchObject({
@@ -62,19 +62,19 @@ describe('ending a phase by weight', () => {
 });
 
 describe('ending a bulk by date', () => {
-  it('keeps the bulk until 24 weeks have passed', () => {
+  test('keeps the bulk until 24 weeks have passed', () => {
     const scenario = createBodyScenario();
     scenario.openApp(167);
     expect(scenario.getPhase().status).toBe('active');
   });
 
-  it('dates the end at 24 weeks when the app opens later', () => {
+  test('dates the end at 24 weeks when the app opens later', () => {
     const scenario = createBodyScenario();
     scenario.openApp(400);
     expect(scenario.getPhase()).toMatchObject({ status: 'done', estEndDate: '2027-06-28' });
   });
 
-  it('starts the next bulk at once under BMI 20', () => {
+  test('starts the next bulk at once under BMI 20', () => {
     const scenario = createBodyScenario({ weightKg: 55, goalWeightKg: 58 });
     scenario.openApp(168);
     expect(listStatuses(scenario)).toEqual(['bulk done', 'bulk active', 'maintain planned']);
@@ -82,20 +82,20 @@ describe('ending a bulk by date', () => {
 });
 
 describe('a due cut', () => {
-  it('stays planned, with the bulk’s targets, until the user answers', () => {
+  test('stays planned, with the bulk’s targets, until the user answers', () => {
     const scenario = createCutDueScenario();
     scenario.openApp(200);
     expect(listStatuses(scenario).slice(0, 2)).toEqual(['bulk done', 'cut planned']);
     expect(scenario.getTargets().kcal).toBe(2940);
   });
 
-  it('moves its planned start to today', () => {
+  test('moves its planned start to today', () => {
     const scenario = createCutDueScenario();
     scenario.openApp(200);
     expect(scenario.getRoute().phases[1].startDate).toBe(scenario.getDate(200));
   });
 
-  it('starts with the chosen length', () => {
+  test('starts with the chosen length', () => {
     const scenario = createCutDueScenario();
     scenario.dispatch(startCut(6));
     expect(scenario.getPhase()).toMatchObject({
@@ -106,46 +106,46 @@ describe('a due cut', () => {
     expect(scenario.getTargets().kcal).toBe(2140);
   });
 
-  it('ends at its date', () => {
+  test('ends at its date', () => {
     const scenario = createCutDueScenario();
     scenario.dispatch(startCut(4));
     scenario.openApp(168 + 28);
     expect(listStatuses(scenario).slice(0, 3)).toEqual(['bulk done', 'cut done', 'bulk active']);
   });
 
-  it('ends at its weight before its date', () => {
+  test('ends at its weight before its date', () => {
     const scenario = createCutDueScenario();
     scenario.dispatch(startCut(4));
-    scenario.logWeights(listDays(188, 190), 67.8);
+    scenario.logWeights(listIntegers(188, 190), 67.8);
     expect(scenario.getPhase()).toMatchObject({ type: 'bulk', startDate: scenario.getDate(190) });
   });
 
-  it('gives way to the next bulk when skipped', () => {
+  test('is replaced by the next bulk when skipped', () => {
     const scenario = createCutDueScenario();
     scenario.dispatch(skipCut());
     expect(listStatuses(scenario)).toEqual(['bulk done', 'bulk active', 'maintain planned']);
   });
 
-  it('stays due after one weigh-in past the goal', () => {
+  test('stays due after one weigh-in past the goal', () => {
     const scenario = createCutDueScenario();
     scenario.logWeights([250], 75.2);
     expect(isCutDue(scenario.getRoute().phases)).toBe(true);
   });
 
-  it('gives way to maintain when skipped at a weight past the goal', () => {
+  test('is replaced by maintain when skipped at a weight past the goal', () => {
     const scenario = createCutDueScenario();
     scenario.logWeights([250], 75.2);
     scenario.dispatch(skipCut());
     expect(scenario.getPhase().type).toBe('maintain');
   });
 
-  it('lapses when the goal is confirmed', () => {
+  test('is cancelled when the goal is confirmed', () => {
     const scenario = createCutDueScenario();
     scenario.logWeights([250, 251, 252], 75.2);
     expect(listStatuses(scenario)).toEqual(['bulk done', 'maintain active']);
   });
 
-  it('cannot be started during a bulk', () => {
+  test('cannot be started during a bulk', () => {
     const scenario = createBodyScenario();
     scenario.dispatch(startCut(4));
     expect(scenario.getPhase().type).toBe('bulk');
@@ -153,19 +153,19 @@ describe('a due cut', () => {
 });
 
 describe('the opening cut', () => {
-  it('gives way to a bulk when skipped', () => {
+  test('is replaced by a bulk when skipped', () => {
     const scenario = createBodyScenario({ weightKg: 85, goalWeightKg: 88 });
     scenario.dispatch(skipCut());
     expect(listStatuses(scenario)).toEqual(['bulk active', 'maintain planned']);
   });
 
-  it('gives way to a cut that stops at a lower goal when skipped', () => {
+  test('is replaced by a cut that stops at a lower goal when skipped', () => {
     const scenario = createBodyScenario({ weightKg: 90, goalWeightKg: 85 });
     scenario.dispatch(skipCut());
     expect(scenario.getPhase()).toMatchObject({ type: 'cut', targetWeightKg: 85 });
   });
 
-  it('is not planned again after a bulk passes BMI 25', () => {
+  test('is not planned again after a bulk passes BMI 25', () => {
     const scenario = createBodyScenario({ weightKg: 80, goalWeightKg: 95 });
     scenario.logWeights([160], 86);
     scenario.openApp(168);
@@ -174,7 +174,7 @@ describe('the opening cut', () => {
     expect(scenario.getPhase().type).toBe('bulk');
   });
 
-  it('gets a new estimate once the old one has passed', () => {
+  test('gets a new estimate once the old one has passed', () => {
     const scenario = createBodyScenario({ weightKg: 90, goalWeightKg: 85 });
     scenario.openApp(200);
     expect(scenario.getPhase().estEndDate).toBe(scenario.getDate(200 + 127));

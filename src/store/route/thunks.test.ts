@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createBodyScenario, listDays } from '../../../test/createBodyScenario';
+import { createBodyScenario, listIntegers } from '../../../test/createBodyScenario';
 import { countDaysBetween } from '../../domain/common/dates';
 import { getGoalError } from '../../domain/route/limits';
 import { calculateRemainingKg, isCutDue } from '../../domain/route/phases';
@@ -13,49 +13,49 @@ const editProfile = (scenario, changes) =>
   scenario.dispatch(updateProfile({ ...scenario.getState().profile, ...changes }));
 
 describe('completeOnboarding', () => {
-  it('stores the weight as the first weigh-in', () => {
+  test('stores the weight as the first weigh-in', () => {
     expect(createBodyScenario().getState().weighIns).toMatchObject({
       2027: [{ date: '2027-01-11', weightKg: 65 }],
     });
   });
 
-  it('does not announce the first targets as a change', () => {
+  test('does not announce the first targets as a change', () => {
     const { targets, seenTargetsCount } = createBodyScenario().getRoute();
     expect(targets.slice(seenTargetsCount)).toEqual([]);
   });
 });
 
 describe('updateProfile', () => {
-  it('recomputes the formula at the current average', () => {
+  test('recomputes the formula at the current average', () => {
     const scenario = createBodyScenario();
     scenario.logWeights([2], 67);
     editProfile(scenario, { activity: 1.725 });
     expect(scenario.getTargets()).toMatchObject({ kcal: 3170, reasons: [{ kind: 'profile' }] });
   });
 
-  it('leaves the route untouched when only the store changes', () => {
+  test('leaves the route unchanged when only the store changes', () => {
     const scenario = createBodyScenario();
     const route = scenario.getRoute();
     editProfile(scenario, { storeName: 'Lidl' });
     expect(scenario.getRoute()).toBe(route);
   });
 
-  it('keeps a bulk’s start and adjustments when the goal is still higher', () => {
+  test('keeps a bulk’s start and adjustments when the goal is still higher', () => {
     const scenario = createBodyScenario();
-    scenario.logWeights(listDays(1, 13), 65);
+    scenario.logWeights(listIntegers(1, 13), 65);
     editProfile(scenario, { goalWeightKg: 68 });
     expect(scenario.getPhase()).toMatchObject({ startDate: '2027-01-11', targetWeightKg: 68 });
     expect(scenario.getTargets().kcal).toBe(3020);
   });
 
-  it('keeps a bulk that has passed BMI 25 when the goal rises', () => {
+  test('keeps a bulk that has passed BMI 25 when the goal rises', () => {
     const scenario = createBodyScenario({ weightKg: 80, goalWeightKg: 85 });
     scenario.logWeights([60], 82);
     editProfile(scenario, { goalWeightKg: 86 });
     expect(scenario.getPhase()).toMatchObject({ type: 'bulk', targetWeightKg: 86 });
   });
 
-  it('starts a cut from the actual weight when the goal drops under it', () => {
+  test('starts a cut from the actual weight when the goal drops under it', () => {
     const scenario = createBodyScenario();
     scenario.logWeights([60], 68);
     editProfile(scenario, { goalWeightKg: 66 });
@@ -66,20 +66,20 @@ describe('updateProfile', () => {
     });
   });
 
-  it('keeps a due cut when the goal rises', () => {
+  test('keeps a due cut when the goal rises', () => {
     const scenario = createBodyScenario();
     scenario.openApp(168);
     editProfile(scenario, { goalWeightKg: 80 });
     expect(isCutDue(scenario.getRoute().phases)).toBe(true);
   });
 
-  it('re-plans the opening phase when the height changes', () => {
+  test('re-plans the opening phase when the height changes', () => {
     const scenario = createBodyScenario();
     editProfile(scenario, { heightCm: 160 });
     expect(scenario.getRoute().phases[0]).toMatchObject({ type: 'cut', targetWeightKg: 61.44 });
   });
 
-  it('replaces the goal card with a bulk when a new goal is set', () => {
+  test('replaces the goal card with a bulk when a new goal is set', () => {
     const scenario = createBodyScenario({ goalWeightKg: 66 });
     scenario.logWeights([30, 31, 32], 66.2);
     editProfile(scenario, { goalWeightKg: 70 });
@@ -87,7 +87,7 @@ describe('updateProfile', () => {
     expect(scenario.getPhase().type).toBe('bulk');
   });
 
-  it('produces what previewProfileUpdate returns', () => {
+  test('produces what previewProfileUpdate returns', () => {
     const scenario = createBodyScenario();
     const profile = { ...scenario.profile, goalWeightKg: 62 };
     const preview = previewProfileUpdate(scenario.getState(), profile);
@@ -135,11 +135,11 @@ describe('any sequence of user actions', () => {
     fc.assert(property, { numRuns: 60 });
   }
 
-  it('keeps the route valid for storage', () => {
+  test('keeps the route valid for storage', () => {
     assertAfterEveryStep(route => routeStateSchema.parse(route));
   });
 
-  it('keeps the phases in status order, ending in maintain at the goal', () => {
+  test('keeps the phases in status order, ending in maintain at the goal', () => {
     assertAfterEveryStep(({ phases }, { goalWeightKg }) => {
       expect(phases.map(phase => phase.status).join(' ')).toMatch(
         /^((done )*active|done( done)*(?= planned))( planned)*$/,
@@ -148,7 +148,7 @@ describe('any sequence of user actions', () => {
     });
   });
 
-  it('keeps every bulk upward and within 24 weeks, and every cut downward', () => {
+  test('keeps every bulk upward and within 24 weeks, and every cut downward', () => {
     assertAfterEveryStep(({ phases }) => {
       for (const phase of phases.filter(({ type }) => type !== 'maintain')) {
         const dayCount = countDaysBetween(phase.startDate, phase.estEndDate);
@@ -159,7 +159,7 @@ describe('any sequence of user actions', () => {
     });
   });
 
-  it('keeps the last targets row equal to the rules, with a reason', () => {
+  test('keeps the last targets row equal to the rules, with a reason', () => {
     assertAfterEveryStep((route, profile) => {
       expect(route.targets.at(-1)).toMatchObject(calculateRouteTargets(route, profile));
       expect(route.targets.at(-1).reasons).not.toEqual([]);

@@ -46,7 +46,7 @@ export function exportBackup(): AppThunk<Promise<ExportResult>> {
   };
 }
 
-/** The key test recognises a reply that is truncated or breaks the import rules. */
+/** The check of `hasReplyKeys` recognises a reply that is truncated or breaks the import rules. */
 function isReplyText(text: string, weekStart: LocalDate): boolean {
   const hasReplyKeys = text.includes('"days"') && text.includes('"meals"');
   return hasReplyKeys || parseReply(text, { currency: 'USD', weekStart }).ok;

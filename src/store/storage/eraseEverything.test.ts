@@ -4,9 +4,9 @@ import { createFakeServices } from '../../../test/fakeServices';
 import {
   getUserData,
   loadUserData,
-  openAfreshAfterFailedRead,
+  reonboardAfterFailedRead,
   openTestStore,
-  stallNextWrite,
+  delayNextWrite,
   toggleTodaysLastMeal,
   waitForWrites,
 } from '../../../test/openTestStore';
@@ -30,7 +30,7 @@ test('the state becomes that of a fresh install', async () => {
 });
 
 test('every key is removed, unread data included', async () => {
-  const { services, store } = await openAfreshAfterFailedRead(history);
+  const { services, store } = await reonboardAfterFailedRead(history);
   await store.dispatch(eraseEverything());
   await waitForWrites(store);
   expect(services.storage.entries.size).toBe(0);
@@ -54,9 +54,9 @@ test('exports are deleted, also one that is still being written', async () => {
   expect(services.fileExporter.files.size).toBe(0);
 });
 
-test('a write in flight cannot bring data back', async () => {
+test('a pending write does not restore erased data', async () => {
   const { services, store } = await openTestStore(history);
-  const finishWrite = stallNextWrite(services);
+  const finishWrite = delayNextWrite(services);
   toggleTodaysLastMeal(store);
   const erase = store.dispatch(eraseEverything());
   await jest.advanceTimersByTimeAsync(0);
@@ -67,7 +67,7 @@ test('a write in flight cannot bring data back', async () => {
   expect(services.storage.entries.size).toBe(0);
 });
 
-test('the retry of a failed write cannot bring data back', async () => {
+test('the retry of a failed write does not restore erased data', async () => {
   const { services, store } = await openTestStore(history);
   jest.spyOn(services.storage, 'setMany').mockRejectedValueOnce(IO_ERROR);
   toggleTodaysLastMeal(store);

@@ -7,7 +7,7 @@ import {
   findStoredKey,
   getUserData,
   loadUserData,
-  openAfreshAfterFailedRead,
+  reonboardAfterFailedRead,
   openTestStore,
   toggleTodaysLastMeal,
 } from '../../../test/openTestStore';
@@ -66,15 +66,15 @@ describe('export', () => {
     expect(JSON.parse(text).unreadEntries).toEqual({ [key]: '[{"id"' });
   });
 
-  test('says so if the unread data cannot be included', async () => {
-    const { services, store } = await openAfreshAfterFailedRead(oneWeek);
+  test('reports unread data that cannot be included', async () => {
+    const { services, store } = await reonboardAfterFailedRead(oneWeek);
     jest.spyOn(services.storage, 'getMany').mockRejectedValue(IO_ERROR);
     expect(await store.dispatch(exportBackup())).toBe('savedWithoutUnreadData');
   });
 });
 
 describe('export, erase and restore', () => {
-  test('give back an equal state with every record type filled', async () => {
+  test('reproduce a state with every record type filled', async () => {
     const { store } = await exportEraseAndRestore(await openTestStore(fullState));
     expect(store.getState()).toEqual(fullState);
   });
@@ -84,14 +84,14 @@ describe('export, erase and restore', () => {
     expect((await openAppStore(services)).getState()).toEqual(fullState);
   });
 
-  test('give back a year of use', async () => {
+  test('reproduce a year of use', async () => {
     const oneYear = buildHistory(53);
     const { store } = await exportEraseAndRestore(await openTestStore(oneYear));
     expect(store.getState()).toEqual(oneYear);
   });
 
   test('keep unread data recoverable', async () => {
-    const { store } = await exportEraseAndRestore(await openAfreshAfterFailedRead(fullState));
+    const { store } = await exportEraseAndRestore(await reonboardAfterFailedRead(fullState));
     expect(await store.dispatch(retryRead())).toMatchObject({
       status: 'found',
       summary: { weekPlanCount: 6 },
@@ -140,7 +140,7 @@ describe('restore over existing data', () => {
   });
 
   test('keeps the unread data without duplicating it', async () => {
-    const opened = await openAfreshAfterFailedRead(fullState);
+    const opened = await reonboardAfterFailedRead(fullState);
     const entries = new Map(opened.services.storage.entries);
     await restoreBackupText(opened, await exportBackupText(opened));
     expect([...opened.services.storage.entries.keys()]).toEqual([...entries.keys()]);

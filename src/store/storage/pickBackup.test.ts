@@ -73,6 +73,6 @@ test.each([
   expect(await store.dispatch(pickBackup())).toEqual(expected);
 });
 
-test('isBackupText tells a backup from a reply', () => {
+test('isBackupText distinguishes a backup from a reply', () => {
   expect([backupText, replyText].map(isBackupText)).toEqual([true, false]);
 });

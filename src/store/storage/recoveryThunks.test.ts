@@ -6,7 +6,7 @@ import {
   findStoredKey,
   getUserData,
   loadUserData,
-  openAfreshAfterFailedRead,
+  reonboardAfterFailedRead,
   toggleTodaysLastMeal,
   waitForWrites,
 } from '../../../test/openTestStore';
@@ -29,7 +29,7 @@ async function switchToFoundData(store: AppStore) {
   await store.dispatch(switchDataset(result.datasetId));
 }
 
-describe('before onboarding afresh', () => {
+describe('before onboarding again', () => {
   async function openWithFailingRead() {
     const services = await createStoredServices(history);
     const getMany = jest.spyOn(services.storage, 'getMany').mockRejectedValue(IO_ERROR);
@@ -52,7 +52,7 @@ describe('before onboarding afresh', () => {
     expect((await openAppStore(services)).getState()).toEqual(store.getState());
   });
 
-  test('a retry that fails says so', async () => {
+  test('a failed retry returns its cause', async () => {
     const { store } = await openWithFailingRead();
     expect(await store.dispatch(retryRead())).toEqual({ status: 'failed', failure: 'unreadable' });
   });
@@ -66,9 +66,9 @@ describe('before onboarding afresh', () => {
   });
 });
 
-describe('after onboarding afresh', () => {
+describe('after onboarding again', () => {
   test('a successful retry describes the old data and replaces nothing', async () => {
-    const { store } = await openAfreshAfterFailedRead(history);
+    const { store } = await reonboardAfterFailedRead(history);
     expect(await store.dispatch(retryRead())).toMatchObject({
       status: 'found',
       summary: { weekPlanCount: 2, weighInCount: 12, workoutCount: 6, mealCount: 5 },
@@ -77,14 +77,14 @@ describe('after onboarding afresh', () => {
   });
 
   test('switching opens the old data, also at the next launch', async () => {
-    const { services, store } = await openAfreshAfterFailedRead(history);
+    const { services, store } = await reonboardAfterFailedRead(history);
     await switchToFoundData(store);
     expect(getUserData(store.getState())).toEqual(getUserData(history));
     expect(await loadUserData(services)).toEqual(getUserData(history));
   });
 
   test('switching twice returns to the new data', async () => {
-    const { store } = await openAfreshAfterFailedRead(history);
+    const { store } = await reonboardAfterFailedRead(history);
     const newData = getUserData(store.getState());
     await switchToFoundData(store);
     await switchToFoundData(store);
@@ -92,7 +92,7 @@ describe('after onboarding afresh', () => {
   });
 
   test('restoring an export of the new data over the old data keeps the old data', async () => {
-    const opened = await openAfreshAfterFailedRead(history);
+    const opened = await reonboardAfterFailedRead(history);
     const text = await exportBackupText(opened);
     await switchToFoundData(opened.store);
     await restoreBackupText(opened, text);
@@ -101,7 +101,7 @@ describe('after onboarding afresh', () => {
   });
 
   test('switching is refused while a change is unsaved', async () => {
-    const { services, store } = await openAfreshAfterFailedRead(history);
+    const { services, store } = await reonboardAfterFailedRead(history);
     jest.spyOn(services.storage, 'setMany').mockRejectedValue(IO_ERROR);
     store.dispatch(saveWeighIn({ date: '2027-01-10', weightKg: 70.2 }));
     await expect(switchToFoundData(store)).rejects.toThrow('unsaved changes');

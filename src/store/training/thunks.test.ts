@@ -1,7 +1,6 @@
 import { buildProfile } from '../../../test/buildProfile';
-import { createFakeServices } from '../../../test/fakeServices';
+import { createOnboardedStore } from '../../../test/createOnboardedStore';
 import { logPlannedSession } from '../../../test/logPlannedSession';
-import { createAppStore } from '../createAppStore';
 import { profileSaved } from '../profile/profileSlice';
 import { dayChanged } from '../today/todaySlice';
 import {
@@ -22,7 +21,7 @@ import {
 
 let store;
 beforeEach(() => {
-  store = createAppStore(createFakeServices('2027-01-11T09:00'), { profile: buildProfile() });
+  store = createOnboardedStore().store;
 });
 
 const getSession = () => selectCurrentSession(store.getState());
@@ -120,7 +119,7 @@ describe('correctSet', () => {
     expect(selectSessionLogById(store.getState(), sessionId).exercises[0].sets[0].reps).toBe(7);
   });
 
-  test('takes back the increase after a missed rep', () => {
+  test('reverts the increase after a missed rep', () => {
     const [sessionId] = logSessions(2);
     store.dispatch(correctSet(sessionId, buildEdit({ reps: 7 })));
     expect(getSquat().targetKg).toBe(20);

@@ -57,7 +57,7 @@ describe.each([3, 4, 5])('a year of the %i-day program', daysPerWeek => {
     expect(exercises.filter(({ targetKg }) => targetKg % 1.25 !== 0)).toEqual([]);
   });
 
-  test('holds the squat near the weight at which reps are missed', () => {
+  test('keeps the squat near the weight at which reps are missed', () => {
     const [squat] = selectYearSummary(finishedState).mainLifts;
     expect(squat).toMatchObject({ name: 'Squat', firstKg: 20 });
     expect(squat.bestKg).toBeGreaterThan(100);
@@ -70,7 +70,7 @@ describe.each([3, 4, 5])('a year of the %i-day program', daysPerWeek => {
     expect(state.training.lifts).toEqual(finishedState.training.lifts);
   });
 
-  test('does not raise the write for one logged set to 32 KB', async () => {
+  test('keeps the write for one logged set under 32 KB', async () => {
     const { services, store } = await openTestStore(startNextYear().getState());
     const setMany = jest.spyOn(services.storage, 'setMany');
     store.dispatch(editSet(TICK));
@@ -86,13 +86,16 @@ test('after any actions, the state is valid and the lifts equal a replay of the 
     fail: store => logPlannedSession(store, () => ({ reps: 1 })),
     end: store => store.dispatch(endSession()),
     tick: store => store.dispatch(editSet(TICK)),
-    switchProgram: (store, seed) => store.dispatch(chooseProgram(3 + (seed % 3))),
-    wait: (store, seed) => store.dispatch(dayChanged(addDays(store.getState().today, seed))),
+    switchProgram: (store, parameter) => store.dispatch(chooseProgram(3 + (parameter % 3))),
+    wait: (store, parameter) =>
+      store.dispatch(dayChanged(addDays(store.getState().today, parameter))),
     reopen: store => store.dispatch(reopenSession(selectSessionLogs(store.getState())[0]?.id)),
-    correct(store, seed) {
-      const log = selectSessionLogs(store.getState())[seed % 4];
+    correct(store, parameter) {
+      const log = selectSessionLogs(store.getState())[parameter % 4];
       if (log) {
-        store.dispatch(correctSet(log.id, { ...TICK, changes: { reps: seed, done: seed > 3 } }));
+        store.dispatch(
+          correctSet(log.id, { ...TICK, changes: { reps: parameter, done: parameter > 3 } }),
+        );
       }
     },
   };
@@ -100,7 +103,7 @@ test('after any actions, the state is valid and the lifts equal a replay of the 
   fc.assert(
     fc.property(fc.array(stepArbitrary, { maxLength: 50, size: 'max' }), steps => {
       const store = createStore();
-      steps.forEach(([name, seed]) => operations[name](store, seed));
+      steps.forEach(([name, parameter]) => operations[name](store, parameter));
       const { training } = store.getState();
       const logs = selectSessionLogs(store.getState());
       expect(trainingStateSchema.parse(training)).toEqual(training);

@@ -1,4 +1,4 @@
-import { createBodyScenario, listDays } from '../../../test/createBodyScenario';
+import { createBodyScenario, listIntegers } from '../../../test/createBodyScenario';
 import { startCut, updateProfile } from '../route/thunks';
 import { deleteWeighIn, saveWeighIn } from './thunks';
 
@@ -8,13 +8,13 @@ const listWeighIns = scenario =>
     .map(({ date, weightKg }) => `${date} ${weightKg}`);
 
 describe('saveWeighIn', () => {
-  it('keeps one weigh-in per date', () => {
+  test('keeps one weigh-in per date', () => {
     const scenario = createBodyScenario();
     scenario.saveWeight(0, 65.4);
     expect(listWeighIns(scenario)).toEqual(['2027-01-11 65.4']);
   });
 
-  it('inserts backdated weigh-ins in date order, under their year', () => {
+  test('inserts backdated weigh-ins in date order, under their year', () => {
     const scenario = createBodyScenario();
     scenario.saveWeight(-2, 64.8);
     scenario.saveWeight(-20, 64);
@@ -24,13 +24,13 @@ describe('saveWeighIn', () => {
     });
   });
 
-  it('moves a weigh-in to another date', () => {
+  test('moves a weigh-in to another date', () => {
     const scenario = createBodyScenario();
     scenario.dispatch(saveWeighIn({ date: '2027-01-10', weightKg: 65 }, '2027-01-11'));
     expect(listWeighIns(scenario)).toEqual(['2027-01-10 65']);
   });
 
-  it('leaves the other years and an unchanged route identical, so they are not written', () => {
+  test('leaves the other years and an unchanged route identical, so they are not written', () => {
     const scenario = createBodyScenario();
     scenario.saveWeight(-20, 64);
     const previousState = scenario.getState();
@@ -41,14 +41,14 @@ describe('saveWeighIn', () => {
 });
 
 describe('deleteWeighIn', () => {
-  it('removes a year with its last weigh-in', () => {
+  test('removes a year with its last weigh-in', () => {
     const scenario = createBodyScenario();
     scenario.saveWeight(-20, 64);
     scenario.dispatch(deleteWeighIn('2026-12-22'));
     expect(Object.keys(scenario.getState().weighIns)).toEqual(['2027']);
   });
 
-  it('keeps the only weigh-in', () => {
+  test('keeps the only weigh-in', () => {
     const scenario = createBodyScenario();
     scenario.dispatch(deleteWeighIn('2027-01-11'));
     expect(listWeighIns(scenario)).toEqual(['2027-01-11 65']);
@@ -56,7 +56,7 @@ describe('deleteWeighIn', () => {
 });
 
 describe('correcting a mistyped weigh-in', () => {
-  it.each([
+  test.each([
     ['a bulk from the wrong weight', 56],
     ['an opening cut', 95],
     ['maintain', 75],
@@ -68,14 +68,14 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getTargets()).toMatchObject({ kcal: 2870, reasons: [{ kind: 'correction' }] });
   });
 
-  it('re-plans from the next weigh-in when the onboarding weight is deleted', () => {
+  test('re-plans from the next weigh-in when the onboarding weight is deleted', () => {
     const scenario = createBodyScenario({ weightKg: 95 });
     scenario.logWeights([1], 65);
     scenario.dispatch(deleteWeighIn('2027-01-11'));
     expect(scenario.getRoute().phases).toEqual(createBodyScenario().getRoute().phases);
   });
 
-  it('recomputes Monday’s formula', () => {
+  test('recomputes Monday’s formula', () => {
     const scenario = createBodyScenario();
     scenario.logWeights([6], 85);
     scenario.openApp(7);
@@ -83,7 +83,7 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getTargets()).toMatchObject({ kcal: 2870, proteinG: 130 });
   });
 
-  it('reopens a bulk whose goal only the wrong weight reached', () => {
+  test('reopens a bulk whose goal only the wrong weight reached', () => {
     const scenario = createBodyScenario({ goalWeightKg: 68 });
     scenario.logWeights([1, 2], dayIndex => (dayIndex === 2 ? 85 : 65));
     expect(scenario.getPhase().type).toBe('maintain');
@@ -93,7 +93,7 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getTargets().kcal).toBe(2870);
   });
 
-  it('gives a reopened bulk the goal that was set in the meantime', () => {
+  test('gives a reopened bulk the goal that was set in the meantime', () => {
     const scenario = createBodyScenario({ goalWeightKg: 68 });
     scenario.logWeights([1, 2], dayIndex => (dayIndex === 2 ? 85 : 65));
     scenario.dispatch(updateProfile({ ...scenario.profile, goalWeightKg: 75 }));
@@ -101,7 +101,7 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getPhase()).toMatchObject({ startDate: '2027-01-11', targetWeightKg: 70.46 });
   });
 
-  it('withdraws a started cut that only the wrong weight made due', () => {
+  test('reverts a started cut that only the wrong weight made due', () => {
     const scenario = createBodyScenario();
     scenario.logWeights([1, 2], dayIndex => (dayIndex === 2 ? 85 : 65));
     scenario.dispatch(startCut(4));
@@ -111,7 +111,7 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getTargets().kcal).toBe(2870);
   });
 
-  it('does not reopen a cut that ended over 14 days ago', () => {
+  test('does not reopen a cut that ended over 14 days ago', () => {
     const scenario = createBodyScenario({ weightKg: 82, goalWeightKg: 83 });
     scenario.logWeights([50, 51, 52], 77);
     scenario.logWeights([120], 79.5);
@@ -119,14 +119,14 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getPhase()).toMatchObject({ type: 'bulk', startDate: scenario.getDate(52) });
   });
 
-  it('keeps a phase change that the corrected weight still justifies', () => {
+  test('keeps a phase change that the corrected weight still justifies', () => {
     const scenario = createBodyScenario({ goalWeightKg: 66 });
     scenario.logWeights([30, 31, 32], 66.2);
     scenario.saveWeight(32, 66.4);
     expect(scenario.getPhase().type).toBe('maintain');
   });
 
-  it('reverts an adjustment that only the wrong weight justified', () => {
+  test('reverts an adjustment that only the wrong weight justified', () => {
     const scenario = createBodyScenario();
     scenario.logWeights([7, 14, 21], 65);
     expect(scenario.getTargets().kcal).toBe(3020);
@@ -134,14 +134,14 @@ describe('correcting a mistyped weigh-in', () => {
     expect(scenario.getPhase().adjustments).toEqual([]);
   });
 
-  it('keeps an adjustment that the corrected weight still justifies', () => {
+  test('keeps an adjustment that the corrected weight still justifies', () => {
     const scenario = createBodyScenario();
-    scenario.logWeights(listDays(1, 13), 65);
+    scenario.logWeights(listIntegers(1, 13), 65);
     scenario.saveWeight(10, 65.1);
     expect(scenario.getRoute().targets.map(({ kcal }) => kcal)).toEqual([2870, 3020]);
   });
 
-  it('leaves the route untouched when nothing rested on the weigh-in', () => {
+  test('leaves the route unchanged when nothing depended on the weigh-in', () => {
     const scenario = createBodyScenario();
     scenario.logWeights([2], 85);
     const route = scenario.getRoute();

@@ -36,7 +36,7 @@ export const wizardSlice = createSlice({
     wizardFinished: draft => ({ ...initialState, selectedMealIds: draft.selectedMealIds }),
   },
   extraReducers(builder) {
-    // Editing a catalogue meal saves a copy under a new id, which takes its place.
+    // Editing a catalogue meal saves a copy under a new id, which replaces it in the selection.
     builder.addCase(mealEdited, (draft, { payload: { previousMealId, meal } }) => {
       draft.selectedMealIds = draft.selectedMealIds.map(id =>
         id === previousMealId ? meal.id : id,

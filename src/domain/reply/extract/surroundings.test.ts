@@ -7,8 +7,8 @@ import {
   readNotices,
   readWeek,
   WEEK,
-  writeFirstValue,
-  writeWeek,
+  serializeWithFirstValue,
+  serializeWeek,
 } from '../../../../test/replyFixtures';
 import { MAXIMUM_REPLY_LENGTH } from '../limits';
 import { REPLY_SCHEMA_TEXT } from '../schemaText';
@@ -63,8 +63,8 @@ describe('several weeks', () => {
     ['cut off in its first key', '{"wee', 'truncated'],
     ['cut off after its fence', '```json\n', 'truncated'],
     ['corrupt', COMPACT_JSON.replace('"days":', '"days"'), 'syntax'],
-    ['invalid', writeWeek({ days: WEEK.days.slice(1) }), 'schema'],
-  ])('an earlier week does not stand in for a last one that is %s', (_, lastJson, code) => {
+    ['invalid', serializeWeek({ days: WEEK.days.slice(1) }), 'schema'],
+  ])('an earlier week does not substitute for a last one that is %s', (_, lastJson, code) => {
     expect(readErrors(`${addFence(OTHER_JSON)}\nBetter:\n${lastJson}`)).toMatchObject([{ code }]);
   });
 
@@ -85,7 +85,9 @@ describe('citation tokens', () => {
     ' [oai_citation:1‡example.com](https://example.com)',
     '[^2]',
   ])('%j is removed from text', token => {
-    expect(readWeek(writeFirstValue('text', `"Roast.${token}"`)).prep[0].text).toBe('Roast.');
+    expect(readWeek(serializeWithFirstValue('text', `"Roast.${token}"`)).prep[0].text).toBe(
+      'Roast.',
+    );
   });
 
   test('a token between values is removed', () => {
@@ -119,13 +121,13 @@ describe('size limits', () => {
     ['one character too many', COMPACT_JSON.padEnd(MAXIMUM_REPLY_LENGTH + 1)],
     ['51 opening brackets', '['.repeat(51)],
     ['51 levels of valid JSON', `${'{"a":'.repeat(51)}1${'}'.repeat(51)}`],
-    ['thousands of entries', writeWeek({ prep: Array(3001).fill(WEEK.prep[0]) })],
+    ['thousands of entries', serializeWeek({ prep: Array(3001).fill(WEEK.prep[0]) })],
   ])('%s is too large', (_, reply) => {
     expect(readErrors(reply)).toMatchObject([{ code: 'too_large' }]);
   });
 
   test('50 levels are accepted', () => {
     const extra = JSON.parse(`${'{"a":'.repeat(49)}1${'}'.repeat(49)}`);
-    expect(readWeek(writeWeek({ extra }))).toEqual(WEEK);
+    expect(readWeek(serializeWeek({ extra }))).toEqual(WEEK);
   });
 });

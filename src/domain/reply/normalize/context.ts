@@ -12,7 +12,7 @@ export interface NormalizeContext {
 }
 
 /**
- * Stands in a draft for a value with no single reading. It fails the schema, which gives it a path.
+ * Replaces, in a draft, a value with no single reading. It fails the schema, which gives it a path.
  * `rule` follows the field's name in the error, as in `kcal must be one number, not a range`.
  */
 export class UnreadableValue {

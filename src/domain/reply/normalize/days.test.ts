@@ -3,7 +3,7 @@ import {
   readErrors,
   readWeek,
   WEEK,
-  writeWeek,
+  serializeWeek,
 } from '../../../../test/replyFixtures';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
@@ -34,11 +34,11 @@ describe('days', () => {
     ['numbered from Sunday', DAYS.map((day, index) => ({ day: (index + 1) % 7, ...day }))],
     ['written as lists of meals', DAYS.map(day => day.meals)],
   ])('%s are read in order', (_, days) => {
-    expect(readWeek(writeWeek({ days })).days).toEqual(DAYS);
+    expect(readWeek(serializeWeek({ days })).days).toEqual(DAYS);
   });
 
   test('weekdays beside the other sections are read in order', () => {
-    const reply = writeWeek({ days: undefined, ...keyDaysInReverse(index => WEEKDAYS[index]) });
+    const reply = serializeWeek({ days: undefined, ...keyDaysInReverse(index => WEEKDAYS[index]) });
     expect(readWeek(reply).days).toEqual(DAYS);
   });
 
@@ -46,13 +46,13 @@ describe('days', () => {
     ['weekday', true, index => WEEKDAYS[index]],
     ['number', false, index => `Day ${index + 1}`],
   ])('keyed by %s give hasNamedWeekdays %s', (_, hasNamedWeekdays, getKey) => {
-    expect(parseTestReply(writeWeek({ days: keyDaysInReverse(getKey) }))).toMatchObject({
+    expect(parseTestReply(serializeWeek({ days: keyDaysInReverse(getKey) }))).toMatchObject({
       hasNamedWeekdays,
     });
   });
 
   test('weekdays are ordered from a start date in midweek', () => {
-    const reply = writeWeek({
+    const reply = serializeWeek({
       weekStart: '2027-01-13',
       days: keyDaysInReverse(index => WEEKDAYS[index]),
     });
@@ -61,14 +61,14 @@ describe('days', () => {
 
   test('keys with no known order are refused', () => {
     const days = keyDaysInReverse(index => `Plan ${'ABCDEFG'[index]}`);
-    expect(readErrors(writeWeek({ days }))).toMatchObject([{ code: 'schema', path: 'days' }]);
+    expect(readErrors(serializeWeek({ days }))).toMatchObject([{ code: 'schema', path: 'days' }]);
   });
 
   test('meals keyed by type take their type from the key', () => {
     const days = WEEK.days.map(day => ({
       meals: Object.fromEntries(day.meals.map(({ type, ...meal }) => [type, meal])),
     }));
-    expect(readWeek(writeWeek({ days }))).toEqual(WEEK);
+    expect(readWeek(serializeWeek({ days }))).toEqual(WEEK);
   });
 
   test('meals listed beside a day’s meals are kept', () => {
@@ -76,6 +76,6 @@ describe('days', () => {
       meals: meals.slice(0, 3),
       shakes: meals.slice(3),
     }));
-    expect(readWeek(writeWeek({ days }))).toEqual(WEEK);
+    expect(readWeek(serializeWeek({ days }))).toEqual(WEEK);
   });
 });

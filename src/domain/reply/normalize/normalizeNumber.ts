@@ -55,7 +55,7 @@ function createPriceField(currency: string): NumberField {
   return { unitName: currency, units: getCurrencyUnits(currency), grouping };
 }
 
-function readText(text: string, field: NumberField, context: NormalizeContext): unknown {
+function readNumberText(text: string, field: NumberField, context: NormalizeContext): unknown {
   const amount = splitAmount(text);
   if (!amount) {
     if (isPlaceholderValue(text.trim())) {
@@ -92,12 +92,12 @@ export function normalizeNumber(
   field: NumberField,
   context: NormalizeContext,
 ): unknown {
-  return typeof value === 'string' ? readText(value, field, context) : value;
+  return typeof value === 'string' ? readNumberText(value, field, context) : value;
 }
 
 export function normalizePrice(value: unknown, context: NormalizeContext): unknown {
   return typeof value === 'string'
-    ? readText(value, createPriceField(context.currency), context)
+    ? readNumberText(value, createPriceField(context.currency), context)
     : value;
 }
 

@@ -4,11 +4,11 @@ import {
   readNotices,
   readWeek,
   replaceFirst,
-  writeFirstValue,
+  serializeWithFirstValue,
 } from '../../../../test/replyFixtures';
 
 function readFirstValue(key, source, currency?) {
-  const { days, shopping, prep } = readWeek(writeFirstValue(key, source), currency);
+  const { days, shopping, prep } = readWeek(serializeWithFirstValue(key, source), currency);
   const [meal] = days[0].meals;
   return { ...meal, ...meal.ingredients[0], ...shopping[0], ...prep[0] }[key];
 }
@@ -50,7 +50,7 @@ const READABLE_NUMBERS = [
   ['price', '99¢', 0.99],
 ] as const;
 
-describe('numbers as people write them', () => {
+describe('numbers written as text', () => {
   test.each(READABLE_NUMBERS)('%s "%s" in quotes is %d', (key, text, expectedValue) => {
     expect(readFirstValue(key, `"${text}"`)).toBe(expectedValue);
   });
@@ -118,6 +118,8 @@ describe('numbers without one reading', () => {
     ['price', '"-$3"', 'price must be at least 0'],
     ['fatG', '"−5 g"', 'fatG must be at least 0'],
   ])('%s %s is refused', (key, source, message) => {
-    expect(readErrors(writeFirstValue(key, source))).toMatchObject([{ code: 'schema', message }]);
+    expect(readErrors(serializeWithFirstValue(key, source))).toMatchObject([
+      { code: 'schema', message },
+    ]);
   });
 });

@@ -22,7 +22,7 @@ function getWeekdayRank(label: string, weekStart: LocalDate): number {
   return names.length === 1 ? countDaysUntilWeekday(weekStart, weekday) : NaN;
 }
 
-/** Each returns a label's sort key, or NaN. A day number outranks the weekday in `Day 1 (Mon)`. */
+/** Each returns a label's sort key, or NaN. A day number overrides the weekday in `Day 1 (Mon)`. */
 const RANK_READERS: ((label: string, weekStart: LocalDate) => number)[] = [
   label => toDayNumber(parseDate(label) ?? ''),
   label => (/^day/i.test(label) ? Number(DAY_NUMBER.exec(label)?.[1]) : NaN),

@@ -6,8 +6,8 @@ import {
   readWeek,
   replaceFirst,
   WEEK,
-  writeFirstValue,
-  writeWeek,
+  serializeWithFirstValue,
+  serializeWeek,
 } from '../../../../test/replyFixtures';
 
 const AISLES = [...new Set(WEEK.shopping.map(item => item.aisle))];
@@ -18,8 +18,8 @@ function listAisleItems(aisle) {
     .map(item => ({ ...item, aisle: undefined }));
 }
 
-function writeMeals(mapMeal) {
-  return writeWeek({ days: WEEK.days.map(day => ({ meals: day.meals.map(mapMeal) })) });
+function serializeWithMeals(mapMeal) {
+  return serializeWeek({ days: WEEK.days.map(day => ({ meals: day.meals.map(mapMeal) })) });
 }
 
 function readFirstMeal(reply) {
@@ -39,11 +39,14 @@ describe('keys', () => {
     ['days under another key', COMPACT_JSON.replace('"days"', '"schedule"')],
     ['a wrapper', JSON.stringify({ result: { mealPlan: WEEK } })],
     ['an array around the week', JSON.stringify([WEEK])],
-    ['a wrapper around the days only', writeWeek({ days: undefined, plan: { days: WEEK.days } })],
-    ['extra keys', writeWeek({ total: 1, days: WEEK.days.map(day => ({ ...day, kcal: 9 })) })],
+    [
+      'a wrapper around the days only',
+      serializeWeek({ days: undefined, plan: { days: WEEK.days } }),
+    ],
+    ['extra keys', serializeWeek({ total: 1, days: WEEK.days.map(day => ({ ...day, kcal: 9 })) })],
     [
       'nested macros',
-      writeMeals(({ kcal, fatG, ...meal }) => ({ ...meal, macros: { kcal, fatG } })),
+      serializeWithMeals(({ kcal, fatG, ...meal }) => ({ ...meal, macros: { kcal, fatG } })),
     ],
   ])('%s give the same week', (_, reply) => {
     expect(readWeek(reply)).toEqual(WEEK);
@@ -66,11 +69,11 @@ describe('meals', () => {
     ['snack after lunch', 'snack'],
     ['breakfast smoothie', 'shake'],
   ])('the type %j is %s', (label, type) => {
-    expect(readFirstMeal(writeFirstValue('type', `"${label}"`)).type).toBe(type);
+    expect(readFirstMeal(serializeWithFirstValue('type', `"${label}"`)).type).toBe(type);
   });
 
   test.each(['lunch/dinner', 'meal 1', 'constructor'])('the type %j is refused', label => {
-    expect(readErrors(writeFirstValue('type', `"${label}"`))).toMatchObject([
+    expect(readErrors(serializeWithFirstValue('type', `"${label}"`))).toMatchObject([
       { path: 'days[0].meals[0].type' },
     ]);
   });
@@ -88,13 +91,13 @@ describe('meals', () => {
     ],
     [[{ step: 1, instruction: 'Stir.' }], ['Stir.']],
   ])('the steps %j are %j', (steps, expectedSteps) => {
-    expect(readFirstMeal(writeFirstValue('steps', JSON.stringify(steps))).steps).toEqual(
+    expect(readFirstMeal(serializeWithFirstValue('steps', JSON.stringify(steps))).steps).toEqual(
       expectedSteps,
     );
   });
 
   test.each([[[]], [null], [undefined]])('ingredients and steps of %j are empty lists', value => {
-    const reply = writeMeals(meal => ({ ...meal, ingredients: value, steps: value }));
+    const reply = serializeWithMeals(meal => ({ ...meal, ingredients: value, steps: value }));
     expect(readFirstMeal(reply)).toMatchObject({ ingredients: [], steps: [] });
     expect(readNotices(reply)).toEqual([]);
   });
@@ -123,31 +126,31 @@ describe('shopping and prep', () => {
     ['in aisle objects', AISLES.map(aisle => ({ aisle, items: listAisleItems(aisle), cost: 9 }))],
     ['under items', { store: 'Aldi', items: WEEK.shopping }],
   ])('shopping %s is flattened', (_, shopping) => {
-    expect(readWeek(writeWeek({ shopping }))).toEqual(WEEK);
+    expect(readWeek(serializeWeek({ shopping }))).toEqual(WEEK);
   });
 
   test('a total written as an item is not counted', () => {
     const total = { name: 'Estimated total', qty: 1, unit: '', aisle: '', price: 54.66 };
-    expect(readWeek(writeWeek({ shopping: [...WEEK.shopping, total] }))).toEqual(WEEK);
+    expect(readWeek(serializeWeek({ shopping: [...WEEK.shopping, total] }))).toEqual(WEEK);
   });
 
   test('an aisle written as a sentence is refused, not dropped', () => {
     const shopping = { ...itemsByAisle, Frozen: 'peas and berries' };
-    expect(readErrors(writeWeek({ shopping }))).toMatchObject([{ path: 'shopping[15]' }]);
+    expect(readErrors(serializeWeek({ shopping }))).toMatchObject([{ path: 'shopping[15]' }]);
   });
 
   test('an item without an aisle goes under Other', () => {
-    expect(readWeek(writeWeek({ shopping: listAisleItems('Pantry') })).shopping[0].aisle).toBe(
+    expect(readWeek(serializeWeek({ shopping: listAisleItems('Pantry') })).shopping[0].aisle).toBe(
       'Other',
     );
   });
 
   test('prep steps under a key are flattened', () => {
-    expect(readWeek(writeWeek({ prep: { totalMinutes: 90, steps: WEEK.prep } }))).toEqual(WEEK);
+    expect(readWeek(serializeWeek({ prep: { totalMinutes: 90, steps: WEEK.prep } }))).toEqual(WEEK);
   });
 
   test('an empty shopping list is accepted with a notice', () => {
-    expect(readNotices(writeWeek({ shopping: [] }))).toEqual([
+    expect(readNotices(serializeWeek({ shopping: [] }))).toEqual([
       'The reply’s shopping list is empty.',
     ]);
   });
@@ -162,14 +165,14 @@ describe('weekStart', () => {
     '18.01.2027',
     '01/18/2027',
   ])('%j is read', weekStart => {
-    expect(readWeek(writeWeek({ weekStart })).weekStart).toBe('2027-01-18');
+    expect(readWeek(serializeWeek({ weekStart })).weekStart).toBe('2027-01-18');
   });
 
   test.each([undefined, null, 'YYYY-MM-DD', 'next Monday', '01/11/2027', '2027-02-30'])(
     '%j gives the caller’s date, with a notice',
     weekStart => {
-      expect(readWeek(writeWeek({ weekStart })).weekStart).toBe(FALLBACK_WEEK_START);
-      expect(readNotices(writeWeek({ weekStart }))).toEqual([
+      expect(readWeek(serializeWeek({ weekStart })).weekStart).toBe(FALLBACK_WEEK_START);
+      expect(readNotices(serializeWeek({ weekStart }))).toEqual([
         expect.stringContaining('start date'),
       ]);
     },

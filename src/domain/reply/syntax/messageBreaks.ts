@@ -19,7 +19,7 @@ const JSON_LINE_PATTERNS = [
   /^[^[{]*[\]}]/, // A closing bracket without an opening one
 ];
 
-/** The rest of a long string reads as prose for more than a sample, so this tests whole lines. */
+/** Applied to whole lines, because the rest of a long string can exceed `LINE_SAMPLE_LENGTH`. */
 const STRING_END = /["”]:|["”],?$/;
 
 export function sampleLine(text: string, index: number): string {

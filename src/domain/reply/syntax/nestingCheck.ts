@@ -1,7 +1,7 @@
 const SECTION_KEY = /^(?:days|shopping|meals)$/i;
 
 /**
- * Tracks the depth of the schema's lists. A missing span can swallow closing brackets, which moves
+ * Tracks the depth of the schema's lists. A missing span can include closing brackets, which moves
  * every later list deeper and leaves the document open at its end, just as if it were cut off.
  */
 export class NestingCheck {

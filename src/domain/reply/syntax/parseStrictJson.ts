@@ -3,8 +3,8 @@ import type { JsonRecord } from '../records';
 import { THREE_DECIMALS } from './repairScalar';
 import type { JsonDocument } from './scanJson';
 
-/** A document usually ends before a fence or a blank line. A wrong guess only costs a failed parse. */
-function guessSource(text: string, startIndex: number): string {
+/** A document usually ends before a fence or a blank line. A wrong end only causes a failed parse. */
+function sliceLikelySource(text: string, startIndex: number): string {
   const boundary = /```|\n\n/g;
   boundary.lastIndex = startIndex;
   const block = text.slice(startIndex, boundary.exec(text)?.index);
@@ -41,7 +41,7 @@ export function parseJsonObject(source: string): JsonRecord | null {
  * lost something: `JSON.parse` keeps only the last of two equal keys, and reads `1.050` as 1.05.
  */
 export function parseStrictJson(text: string, startIndex: number): JsonDocument | null {
-  const source = guessSource(text, startIndex);
+  const source = sliceLikelySource(text, startIndex);
   const value = parseJsonObject(source);
   if (!value) {
     return null;

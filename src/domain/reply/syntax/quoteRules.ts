@@ -36,7 +36,7 @@ export function getInnerQuoteRole(
   const [previous, next] = [text.charAt(index - 1), text.charAt(index + 1)];
   const isSingle = "'‘’".includes(text.charAt(index));
   if (next === ':') {
-    // The end of a key: the string has lost its own end.
+    // The end of a key, so the closing delimiter of this string is missing.
     return 'invalid';
   }
   if (isSingle && WORD_CHARACTER.test(previous) && WORD_CHARACTER.test(next)) {

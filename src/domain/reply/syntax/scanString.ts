@@ -30,8 +30,12 @@ export function isStringStart(text: string, index: number): boolean {
   return STOPS_BY_DELIMITER.has(text.charAt(index)) && !text.startsWith('```', index);
 }
 
-/** A string that runs over the document's closing brackets has lost its end, and was not cut off. */
-function describeOpenString(text: string, startIndex: number, endIndex: number): ScanFailure {
+/** A string that includes the document's closing brackets lacks a delimiter, and was not cut off. */
+function classifyUnterminatedString(
+  text: string,
+  startIndex: number,
+  endIndex: number,
+): ScanFailure {
   return /\]\s*\}$/.test(text.slice(startIndex, endIndex).trimEnd())
     ? new ScanFailure('syntax', startIndex)
     : new ScanFailure('interrupted', endIndex, true);
@@ -57,7 +61,7 @@ export function scanString(
     const { index, 0: stop } = stops.exec(text) ?? { index: text.length, 0: '' };
     searchIndex = index + stop.length;
     if (stop === '' || stop === '```') {
-      throw describeOpenString(text, startIndex, blankLineIndex ?? index);
+      throw classifyUnterminatedString(text, startIndex, blankLineIndex ?? index);
     }
     if (stop === '\\') {
       searchIndex += text.charAt(searchIndex) === '\n' ? 0 : 1;
@@ -65,7 +69,7 @@ export function scanString(
       searchIndex = skipWhitespace(text, index);
       const isBlank = hasBlankLine(text.slice(index, searchIndex));
       if (isMessageEnd(text, index) || (isBlank && !SENTENCE_END.test(text.charAt(index - 1)))) {
-        throw describeOpenString(text, startIndex, blankLineIndex ?? index);
+        throw classifyUnterminatedString(text, startIndex, blankLineIndex ?? index);
       }
       if (isKey) {
         throw new ScanFailure('syntax', startIndex);
@@ -84,7 +88,7 @@ export function scanString(
       const role = getInnerQuoteRole(text, index, isQuotationOpen);
       if (role === 'invalid') {
         throw blankLineIndex
-          ? describeOpenString(text, startIndex, blankLineIndex)
+          ? classifyUnterminatedString(text, startIndex, blankLineIndex)
           : new ScanFailure('syntax', startIndex);
       }
       isQuotationOpen = role === 'opening' || (isQuotationOpen && role === 'text');

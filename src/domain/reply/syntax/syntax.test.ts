@@ -7,11 +7,11 @@ import {
   readWeek,
   replaceFirst,
   WEEK,
-  writeFirstValue,
+  serializeWithFirstValue,
 } from '../../../../test/replyFixtures';
 
 function readFirstPrepText(source) {
-  return readWeek(writeFirstValue('text', source)).prep[0].text;
+  return readWeek(serializeWithFirstValue('text', source)).prep[0].text;
 }
 
 describe('syntax with one reading', () => {
@@ -43,8 +43,8 @@ describe('syntax with one reading', () => {
       'Markdown escapes',
       COMPACT_JSON.replace(/[[\]]/g, '\\$&').replace(/proteinG/g, 'protein\\_g'),
     ],
-    ['a key repeated with the same value', writeFirstValue('kcal', '740,"kcal":740')],
-    ['a spare brace at the end', `${COMPACT_JSON}}`],
+    ['a key repeated with the same value', serializeWithFirstValue('kcal', '740,"kcal":740')],
+    ['an extra brace at the end', `${COMPACT_JSON}}`],
   ])('%s is accepted', (_, reply) => {
     expect(readWeek(reply)).toEqual(WEEK);
   });
@@ -54,7 +54,7 @@ describe('syntax with one reading', () => {
   });
 
   test('valid JSON with three decimals has no notice', () => {
-    expect(readNotices(writeFirstValue('qty', '0.125'))).toEqual([]);
+    expect(readNotices(serializeWithFirstValue('qty', '0.125'))).toEqual([]);
   });
 });
 
@@ -109,7 +109,7 @@ describe('corrupt text', () => {
     ['a span missing from a string to a key', /Whole milk.*?"prot/, ''],
     ['a span missing from a number to a key', /0,"proteinG":26,"ca/, ''],
     ['a span missing between two strings', / in the milk for 5 minutes.",/, ''],
-    ['a span that takes closing brackets with it', /\],"steps".*?\}\]\},/, ','],
+    ['a missing span that includes closing brackets', /\],"steps".*?\}\]\},/, ','],
     ['a span that merges two items', /"aisle":"Produce","price":2.6\},\{"name":"Broccoli",/, ''],
     ['a last string without its end', /days 5 to 7.","minutes":15/, ''],
     ['a missing value', '740', ''],

@@ -3,17 +3,17 @@ import {
   parseTestReply,
   readErrors,
   WEEK,
-  writeFirstValue,
-  writeWeek,
+  serializeWithFirstValue,
+  serializeWeek,
 } from '../../../../test/replyFixtures';
 
-function writeMealCount(mealCount) {
+function serializeWithMealCount(mealCount) {
   const day = { meals: Array(mealCount).fill(WEEK.days[0].meals[0]) };
-  return writeWeek({ days: [day, ...WEEK.days.slice(1)] });
+  return serializeWeek({ days: [day, ...WEEK.days.slice(1)] });
 }
 
 test('six days are refused with a sentence, the rule and the path', () => {
-  expect(readErrors(writeWeek({ days: WEEK.days.slice(1) }))).toEqual([
+  expect(readErrors(serializeWeek({ days: WEEK.days.slice(1) }))).toEqual([
     {
       code: 'schema',
       summary: 'The reply has only 6 days',
@@ -37,39 +37,45 @@ test('an error in a meal names its weekday and the meal', () => {
 });
 
 test('an error about the whole week comes before errors in its meals', () => {
-  const { days } = JSON.parse(writeFirstValue('fatG', '-1'));
-  const errors = readErrors(writeWeek({ days: days.slice(0, 6) }));
+  const { days } = JSON.parse(serializeWithFirstValue('fatG', '-1'));
+  const errors = readErrors(serializeWeek({ days: days.slice(0, 6) }));
   expect(errors.map(error => error.path)).toEqual(['days', 'days[0].meals[0].fatG']);
 });
 
 test.each([
-  ['2 meals', writeMealCount(2)],
-  ['8 meals', writeMealCount(8)],
-  ['3,000 kcal', writeFirstValue('kcal', '3000')],
-  ['10 servings', writeFirstValue('servings', '10')],
-  ['a quarter serving', writeFirstValue('servings', '0.25')],
-  ['no fat', writeFirstValue('fatG', '0')],
+  ['2 meals', serializeWithMealCount(2)],
+  ['8 meals', serializeWithMealCount(8)],
+  ['3,000 kcal', serializeWithFirstValue('kcal', '3000')],
+  ['10 servings', serializeWithFirstValue('servings', '10')],
+  ['a quarter serving', serializeWithFirstValue('servings', '0.25')],
+  ['no fat', serializeWithFirstValue('fatG', '0')],
 ])('a week with %s is within the limits', (_, reply) => {
   expect(parseTestReply(reply).ok).toBe(true);
 });
 
 test.each([
-  ['The reply has 8 days', writeWeek({ days: [...WEEK.days, WEEK.days[0]] })],
-  ['The reply has no days', writeWeek({ days: undefined })],
-  ['The reply has no shopping list', writeWeek({ shopping: undefined })],
-  ['The reply has no prep steps', writeWeek({ prep: null })],
-  ['Monday has only 1 meal', writeMealCount(1)],
-  ['Monday has 9 meals', writeMealCount(9)],
-  ['Monday’s meal 1 has no name', writeFirstValue('name', '" "')],
-  ['Monday’s Creamy banana porridge has 3,001 kcal', writeFirstValue('kcal', '3001')],
-  ['Monday’s Creamy banana porridge has 0 servings', writeFirstValue('servings', '0')],
-  ['Monday’s Creamy banana porridge has 10.5 servings', writeFirstValue('servings', '10.5')],
-  ['Monday’s Creamy banana porridge has no protein', writeFirstValue('proteinG', 'null')],
-  ['Monday’s Creamy banana porridge has “5-6” for its fat', writeFirstValue('fatG', '"5-6"')],
-  ['Bananas in Monday’s Creamy banana porridge has -1 g', writeFirstValue('grams', '-1')],
-  ['“Bananas” costs $501.00', writeFirstValue('price', '501')],
-  ['Prep step 1 has -5 minutes', writeFirstValue('minutes', '-5')],
-  ['Prep step 1 isn’t written in the expected form', writeWeek({ prep: ['Cook.'] })],
+  ['The reply has 8 days', serializeWeek({ days: [...WEEK.days, WEEK.days[0]] })],
+  ['The reply has no days', serializeWeek({ days: undefined })],
+  ['The reply has no shopping list', serializeWeek({ shopping: undefined })],
+  ['The reply has no prep steps', serializeWeek({ prep: null })],
+  ['Monday has only 1 meal', serializeWithMealCount(1)],
+  ['Monday has 9 meals', serializeWithMealCount(9)],
+  ['Monday’s meal 1 has no name', serializeWithFirstValue('name', '" "')],
+  ['Monday’s Creamy banana porridge has 3,001 kcal', serializeWithFirstValue('kcal', '3001')],
+  ['Monday’s Creamy banana porridge has 0 servings', serializeWithFirstValue('servings', '0')],
+  [
+    'Monday’s Creamy banana porridge has 10.5 servings',
+    serializeWithFirstValue('servings', '10.5'),
+  ],
+  ['Monday’s Creamy banana porridge has no protein', serializeWithFirstValue('proteinG', 'null')],
+  [
+    'Monday’s Creamy banana porridge has “5-6” for its fat',
+    serializeWithFirstValue('fatG', '"5-6"'),
+  ],
+  ['Bananas in Monday’s Creamy banana porridge has -1 g', serializeWithFirstValue('grams', '-1')],
+  ['“Bananas” costs $501.00', serializeWithFirstValue('price', '501')],
+  ['Prep step 1 has -5 minutes', serializeWithFirstValue('minutes', '-5')],
+  ['Prep step 1 isn’t written in the expected form', serializeWeek({ prep: ['Cook.'] })],
 ])('refuses with the sentence: %s', (summary, reply) => {
   expect(readErrors(reply)).toMatchObject([{ code: 'schema', summary }]);
 });
@@ -79,8 +85,8 @@ test.each([
   ['JPY', 50_000],
   ['KRW', 500_000],
 ])('the price limit in %s is %d', (currency, limit) => {
-  expect(parseTestReply(writeFirstValue('price', `${limit}`), currency).ok).toBe(true);
-  expect(readErrors(writeFirstValue('price', `${limit + 1}`), currency)).toMatchObject([
+  expect(parseTestReply(serializeWithFirstValue('price', `${limit}`), currency).ok).toBe(true);
+  expect(readErrors(serializeWithFirstValue('price', `${limit + 1}`), currency)).toMatchObject([
     { path: 'shopping[0].price' },
   ]);
 });

@@ -5,7 +5,7 @@ export const MINIMUM_SELECTION_SIZE = 8;
 export const MAXIMUM_SELECTION_SIZE = 20;
 
 const PICKS_PER_TYPE = 2;
-/** The targets are high in carbs, so meals with a higher share of kcal from fat cannot meet them. */
+/** The targets are high in carbs, so meals with more of their kcal from fat cannot meet them. */
 const MAXIMUM_FAT_SHARE = 0.3;
 
 function shuffleMeals(meals: readonly Meal[], getRandom: () => number): Meal[] {

@@ -3,7 +3,7 @@ import type { JsonRecord } from '../records';
 import { THREE_DECIMALS } from './repairScalar';
 import type { JsonDocument } from './scanJson';
 
-/** A document usually ends before a fence or a blank line. A wrong end only causes a failed parse. */
+/** A document usually ends before a fence or a blank line. A wrong end only fails to parse. */
 function sliceLikelySource(text: string, startIndex: number): string {
   const boundary = /```|\n\n/g;
   boundary.lastIndex = startIndex;

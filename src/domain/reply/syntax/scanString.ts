@@ -30,7 +30,7 @@ export function isStringStart(text: string, index: number): boolean {
   return STOPS_BY_DELIMITER.has(text.charAt(index)) && !text.startsWith('```', index);
 }
 
-/** A string that includes the document's closing brackets lacks a delimiter, and was not cut off. */
+/** A string that includes the document's closing brackets lacks a delimiter and is not cut off. */
 function classifyUnterminatedString(
   text: string,
   startIndex: number,

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Meal } from '../../domain/meals/types';
 
-export interface MealsState {
+interface MealsState {
   /** The user's own and imported meals. The catalogue is not stored. */
   byId: Record<string, Meal>;
   /** Ids of stored and catalogue meals. */

@@ -7,7 +7,7 @@ import { dayChanged } from '../today/todaySlice';
 type WeekPlansById = Record<string, WeekPlan>;
 
 /** Both records are keyed by plan id. `dayChanged` and `weekPlansSaved` move plans between them. */
-export interface WeekPlansState {
+interface WeekPlansState {
   /** The few plans that screens can show, so that a tap costs the same after any number of weeks. */
   recent: WeekPlansById;
   /** All other plans. */

@@ -64,6 +64,16 @@ export const scenes: Scene[] = [
       await typeEraseConfirmation(page, 'ERASE');
     },
   },
+  {
+    name: 'storage-erased',
+    state,
+    async arrange(page) {
+      await openDataSection(page);
+      await typeEraseConfirmation(page, 'ERASE');
+      await pressButton(page, 'Erase');
+      await page.getByText('Everything has been erased').waitFor();
+    },
+  },
   { name: 'storage-unread-data', state, arrange: openUnreadData },
   {
     name: 'storage-switch-confirm',

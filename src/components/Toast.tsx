@@ -13,6 +13,8 @@ const BOTTOM_OFFSET = 88;
 
 interface Toast {
   message: string;
+  /** `top` is for a screen whose footer is taller than `BOTTOM_OFFSET`. */
+  position?: 'top' | 'bottom';
   action?: { label: string; onPress: () => void };
 }
 
@@ -29,13 +31,14 @@ export function useShowToast(): (toast: Toast) => void {
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const { message, action } = toast;
+  const insets = useSafeAreaInsets();
+  const { message, position = 'bottom', action } = toast;
+  const offset =
+    position === 'top'
+      ? { top: insets.top + SPACING.small }
+      : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View
-      role="status"
-      style={[styles.toast, !action && styles.passive, { bottom: bottom + BOTTOM_OFFSET }]}
-    >
+    <View role="status" style={[styles.toast, !action && styles.passive, offset]}>
       <AppText variant="smallLabel" color="summaryText" style={styles.message}>
         {message}
       </AppText>

@@ -22,6 +22,7 @@ export function EraseSheet({ onClose }: { onClose: () => void }) {
   async function erase() {
     const { isComplete } = await dispatch(eraseEverything());
     showToast({
+      position: 'top',
       message: isComplete
         ? 'Everything has been erased'
         : 'Your data is erased, but a reminder or an export may remain. Uninstall to remove it.',

@@ -17,8 +17,32 @@ import {
 } from '../../../domain/common/formatNumber';
 import { capitalizeText } from '../../../domain/common/text';
 import { calculatePortionMacros, type Portion } from '../../../domain/weekPlan/plannedMeals';
+import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 
-const THUMBNAIL_COUNT = 4;
+const THUMBNAIL_SIZE = 30;
+const THUMBNAIL_GAP = SPACING.tiny;
+/** Fits “Wednesday”, so that every day has room for the same number of thumbnails. */
+const WEEKDAY_MINIMUM_WIDTH = 88;
+
+/** Shows the thumbnails that fit the width. On overflow, the last cell counts the hidden ones. */
+function ThumbnailRow({ portions }: { portions: Portion[] }) {
+  const [width, handleLayout] = useLayoutWidth();
+  const cellCount = Math.floor((width + THUMBNAIL_GAP) / (THUMBNAIL_SIZE + THUMBNAIL_GAP));
+  const visibleCount = portions.length > cellCount ? Math.max(cellCount - 1, 0) : portions.length;
+  const hiddenCount = portions.length - visibleCount;
+  return (
+    <Row fill gap={THUMBNAIL_GAP} justify="flex-end" onLayout={handleLayout}>
+      {portions.slice(0, visibleCount).map(({ recipe }, slot) => (
+        <MealThumbnail key={slot} recipe={recipe} size={THUMBNAIL_SIZE} />
+      ))}
+      {visibleCount > 0 && hiddenCount > 0 && (
+        <AppText variant="smallLabel" color="secondaryText" style={styles.hiddenCount}>
+          +{hiddenCount}
+        </AppText>
+      )}
+    </Row>
+  );
+}
 
 function PortionRow({ portion }: { portion: Portion }) {
   const { kcal, proteinG } = calculatePortionMacros(portion);
@@ -44,19 +68,13 @@ export function PreviewDay({ date, portions }: { date: LocalDate; portions: Port
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <Column fill>
+        <Column fill={isExpanded} style={styles.weekday}>
           <AppText variant="label">{weekday}</AppText>
           <AppText variant="caption" color="secondaryText">
             {mealCount}
           </AppText>
         </Column>
-        {!isExpanded && (
-          <Row gap={SPACING.tiny}>
-            {portions.slice(0, THUMBNAIL_COUNT).map(({ recipe }, slot) => (
-              <MealThumbnail key={slot} recipe={recipe} size={32} />
-            ))}
-          </Row>
-        )}
+        {!isExpanded && <ThumbnailRow portions={portions} />}
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondaryText" />
       </Touchable>
       {isExpanded && portions.map((portion, slot) => <PortionRow key={slot} portion={portion} />)}
@@ -72,4 +90,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingVertical: SPACING.small,
   },
+  weekday: { minWidth: WEEKDAY_MINIMUM_WIDTH },
+  hiddenCount: { minWidth: THUMBNAIL_SIZE, textAlign: 'center' },
 });

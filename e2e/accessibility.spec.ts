@@ -3,8 +3,11 @@ import { expect, test } from './fixtures';
 import { loadScenes, openScene } from './scene';
 
 for (const scene of loadScenes()) {
-  test(`${scene.name} has no serious accessibility violation`, async ({ page }) => {
-    await openScene(page, scene);
+  test(`${scene.name} has no serious accessibility violation`, async ({
+    page,
+    consoleProblems,
+  }) => {
+    await openScene(page, scene, consoleProblems);
     const { violations } = await new AxeBuilder({ page })
       // A phone scrolls by touch and by screen-reader gestures, not by keyboard focus.
       .disableRules('scrollable-region-focusable')

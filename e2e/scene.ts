@@ -8,6 +8,8 @@ export interface Scene extends OpenAppOptions {
   name: string;
   /** Navigates from the launch screen to the scene, and waits until it shows. */
   arrange?: (page: Page) => Promise<unknown>;
+  /** Text of an error that the scene causes on purpose. Any other console problem still fails. */
+  expectedError?: string;
 }
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
@@ -18,9 +20,14 @@ export function loadScenes(): Scene[] {
   );
 }
 
-export async function openScene(page: Page, scene: Scene) {
+export async function openScene(page: Page, scene: Scene, consoleProblems: string[]) {
   await openApp(page, scene);
   await scene.arrange?.(page);
   await page.evaluate(() => document.fonts.ready);
   await page.waitForLoadState('networkidle');
+  const { expectedError } = scene;
+  if (expectedError) {
+    const unexpectedProblems = consoleProblems.filter(text => !text.includes(expectedError));
+    consoleProblems.splice(0, consoleProblems.length, ...unexpectedProblems);
+  }
 }

@@ -95,6 +95,19 @@ test('an item typed across the week’s last midnight goes on that week’s list
   await expect(page.getByRole('button', { name: 'Edit Limes' })).toBeVisible();
 });
 
+test('a typed item survives the midnight at which the only plan ends', async ({ page }) => {
+  await openApp(page, { state: 'week-round-figures' });
+  await resumeAppAt(page, '2027-01-17T23:00:00Z');
+  await openPlanSection(page, 'Shopping');
+  await pressButton(page, 'Add item');
+  await page.getByLabel('Name').fill('Limes');
+  await resumeAppAt(page, '2027-01-18T00:10:00Z');
+  await expect(page.getByText('Nothing planned yet')).toBeVisible();
+  await pressButton(page, 'Add to list');
+  await page.getByRole('radio', { name: 'Last week' }).click();
+  await expect(page.getByRole('button', { name: 'Edit Limes' })).toBeVisible();
+});
+
 test.describe('prep', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { state: 'week-round-figures' });

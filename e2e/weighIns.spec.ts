@@ -57,7 +57,7 @@ test.describe('the weigh-in sheet', () => {
 
   test('returns to the typed weight when a jump is not confirmed', async ({ page }) => {
     await submitWeighIn(page, '67');
-    await pressButton(page, 'Go back');
+    await pressButton(page, 'Keep editing');
     await expect(getWeightField(page)).toHaveValue('67');
   });
 });

@@ -2,6 +2,15 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
+/** The question that every form asks before it closes with unsaved changes. */
+export const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  message: 'What you’ve changed here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 interface ConfirmButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;

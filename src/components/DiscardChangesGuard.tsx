@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmSheet, DISCARD_QUESTION } from './ConfirmSheet';
 
 /** While `hasChanges`, asks before the screen closes by a button, Android's back or the iOS swipe. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
@@ -16,11 +16,7 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   return (
     blockedAction && (
       <ConfirmSheet
-        isDestructive
-        title="Discard your changes?"
-        message="What you’ve changed here hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
+        {...DISCARD_QUESTION}
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -10,6 +11,7 @@ import { formatWeekRange } from '../../domain/common/formatDate';
 import type { PlanSection, TabParamList } from '../../navigation/routes';
 import { NoPlan } from './NoPlan';
 import { PrepSection } from './PrepSection';
+import { ShoppingItemSheet, type ShoppingItemTarget } from './ShoppingItemSheet';
 import { ShoppingSection } from './ShoppingSection';
 import { usePlanSelection } from './usePlanSelection';
 import { WeekSection } from './WeekSection';
@@ -24,6 +26,8 @@ export function PlanScreen({ route }: BottomTabScreenProps<TabParamList, 'Plan'>
   const navigation = useNavigation();
   const contentStyle = useScreenContentStyle();
   const { options, plan, section, showPlan, showSection } = usePlanSelection(route.params);
+  // Held here because `ShoppingSection` unmounts at midnight if no plan follows.
+  const [sheetTarget, setSheetTarget] = useState<ShoppingItemTarget | null>(null);
 
   const buildButton = (
     <Button
@@ -73,8 +77,11 @@ export function PlanScreen({ route }: BottomTabScreenProps<TabParamList, 'Plan'>
           )}
         </ScrollView>
       )}
-      {plan && section === 'shopping' && <ShoppingSection plan={plan} header={weekChips} />}
+      {plan && section === 'shopping' && (
+        <ShoppingSection plan={plan} header={weekChips} onOpenItemSheet={setSheetTarget} />
+      )}
       {plan && section === 'prep' && <PrepSection plan={plan} header={weekChips} />}
+      {sheetTarget && <ShoppingItemSheet {...sheetTarget} onClose={() => setSheetTarget(null)} />}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ConfirmButtons } from '../../components/ConfirmSheet';
+import { ConfirmButtons, DISCARD_QUESTION } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { useShowToast } from '../../components/Toast';
 import {
@@ -10,26 +10,32 @@ import {
   parseShoppingForm,
   toShoppingForm,
 } from '../../domain/weekPlan/shoppingForm';
-import type { ShoppingItem, WeekPlan } from '../../domain/weekPlan/types';
+import type { ShoppingItem } from '../../domain/weekPlan/types';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import type { RootState } from '../../store/rootReducer';
 import {
   addShoppingItem,
   editShoppingItem,
   removeShoppingItem,
   restoreShoppingItem,
 } from '../../store/weekPlans/checklistThunks';
+import { selectWeekPlan } from '../../store/weekPlans/selectors';
 import { ShoppingItemForm } from './ShoppingItemForm';
 
-interface ShoppingItemSheetProps {
-  /** The sheet keeps this plan, even if Plan moves to another week at midnight. */
-  initialPlan: WeekPlan;
+export interface ShoppingItemTarget {
+  weekPlanId: string;
   /** The manual item to edit. The sheet adds one when absent. */
   item?: ShoppingItem;
+}
+
+interface ShoppingItemSheetProps extends ShoppingItemTarget {
   onClose: () => void;
 }
 
-export function ShoppingItemSheet({ initialPlan, item, onClose }: ShoppingItemSheetProps) {
-  const [plan] = useState(initialPlan);
+export function ShoppingItemSheet({ weekPlanId, item, onClose }: ShoppingItemSheetProps) {
+  const store = useStore<RootState>();
+  // Read once, because the plan can leave `recent` while the sheet is open.
+  const [plan] = useState(() => selectWeekPlan(store.getState(), weekPlanId)!);
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const initialForm = item ? toShoppingForm(item) : EMPTY_SHOPPING_FORM;
@@ -67,19 +73,12 @@ export function ShoppingItemSheet({ initialPlan, item, onClose }: ShoppingItemSh
   }
 
   if (isConfirmingDiscard) {
+    const { title, message, ...buttonProps } = DISCARD_QUESTION;
     const resumeEditing = () => setIsConfirmingDiscard(false);
-    const footer = (
-      <ConfirmButtons
-        isDestructive
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={resumeEditing}
-      />
-    );
+    const footer = <ConfirmButtons {...buttonProps} onConfirm={onClose} onCancel={resumeEditing} />;
     return (
-      <Sheet title="Discard your changes?" footer={footer} onClose={resumeEditing}>
-        <AppText color="secondaryText">What you typed hasn’t been saved.</AppText>
+      <Sheet title={title} footer={footer} onClose={resumeEditing}>
+        <AppText color="secondaryText">{message}</AppText>
       </Sheet>
     );
   }

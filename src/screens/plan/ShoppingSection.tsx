@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,7 +8,7 @@ import { SPACING } from '../../constants/layout';
 import { formatShoppingList, groupByAisle } from '../../domain/weekPlan/shoppingSummary';
 import type { ShoppingItem, WeekPlan } from '../../domain/weekPlan/types';
 import { useCopyText } from '../../hooks/useCopyText';
-import { ShoppingItemSheet } from './ShoppingItemSheet';
+import type { ShoppingItemTarget } from './ShoppingItemSheet';
 import { ShoppingRow } from './ShoppingRow';
 import { ShoppingSummary } from './ShoppingSummary';
 import { useChecklistProps } from './useChecklistProps';
@@ -47,66 +47,57 @@ interface ShoppingSectionProps {
   plan: WeekPlan;
   /** Scrolls with the list, above the summary. */
   header: ReactNode;
+  onOpenItemSheet: (target: ShoppingItemTarget) => void;
 }
 
-export function ShoppingSection({ plan, header }: ShoppingSectionProps) {
+export function ShoppingSection({ plan, header, onOpenItemSheet }: ShoppingSectionProps) {
   const checklistProps = useChecklistProps();
-  const [editedItem, setEditedItem] = useState<ShoppingItem | 'new' | null>(null);
-  const addItem = () => setEditedItem('new');
+  const weekPlanId = plan.id;
+  const addItem = () => onOpenItemSheet({ weekPlanId });
+  const editItem = useCallback(
+    (item: ShoppingItem) => onOpenItemSheet({ weekPlanId, item }),
+    [onOpenItemSheet, weekPlanId],
+  );
   const isEmpty = plan.shopping.length === 0;
   const isFinished = !isEmpty && plan.shopping.every(item => item.checked);
 
   return (
-    <>
-      <FlatList
-        {...checklistProps}
-        data={listRows(plan.shopping)}
-        keyExtractor={row => row.item.id}
-        renderItem={({ item: row }) => (
-          <ShoppingRow
-            {...row}
-            weekPlanId={plan.id}
-            currency={plan.currency}
-            onEdit={setEditedItem}
-          />
-        )}
-        ListHeaderComponent={
-          <>
-            {header}
-            {isEmpty ? (
-              <EmptyState
-                images={['basket', 'broccoli', 'egg']}
-                title="Nothing to buy"
-                message="This week’s list is empty. Add whatever you need."
-              >
-                <Button icon="add" label="Add item" onPress={addItem} />
-              </EmptyState>
-            ) : (
-              <>
-                <ShoppingSummary plan={plan} />
-                <ShoppingActions plan={plan} onAdd={addItem} />
-              </>
-            )}
-          </>
-        }
-        ListFooterComponent={
-          isFinished ? (
-            <NoticeCard
-              image="shopping-bags"
-              title="That’s everything"
-              message="When you’re home, Prep takes you through the cooking."
-            />
-          ) : null
-        }
-      />
-      {editedItem && (
-        <ShoppingItemSheet
-          initialPlan={plan}
-          item={editedItem === 'new' ? undefined : editedItem}
-          onClose={() => setEditedItem(null)}
-        />
+    <FlatList
+      {...checklistProps}
+      data={listRows(plan.shopping)}
+      keyExtractor={row => row.item.id}
+      renderItem={({ item: row }) => (
+        <ShoppingRow {...row} weekPlanId={weekPlanId} currency={plan.currency} onEdit={editItem} />
       )}
-    </>
+      ListHeaderComponent={
+        <>
+          {header}
+          {isEmpty ? (
+            <EmptyState
+              images={['basket', 'broccoli', 'egg']}
+              title="Nothing to buy"
+              message="This week’s list is empty. Add whatever you need."
+            >
+              <Button icon="add" label="Add item" onPress={addItem} />
+            </EmptyState>
+          ) : (
+            <>
+              <ShoppingSummary plan={plan} />
+              <ShoppingActions plan={plan} onAdd={addItem} />
+            </>
+          )}
+        </>
+      }
+      ListFooterComponent={
+        isFinished ? (
+          <NoticeCard
+            image="shopping-bags"
+            title="That’s everything"
+            message="When you’re home, Prep takes you through the cooking."
+          />
+        ) : null
+      }
+    />
   );
 }
 

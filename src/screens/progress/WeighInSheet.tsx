@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ConfirmButtons } from '../../components/ConfirmSheet';
+import { ConfirmButtons, DISCARD_QUESTION } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { formatDate, formatNearDate } from '../../domain/common/formatDate';
 import { parseNumberInput } from '../../domain/common/parseNumberInput';
@@ -22,6 +22,7 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive: boolean;
   onConfirm: () => void;
 }
@@ -75,6 +76,7 @@ export function WeighInSheet({ original, onClose }: WeighInSheetProps) {
       title: `Is ${formatWeight(entry.weightKg)} right?`,
       message: `That’s ${difference} ${direction} than the ${formatWeight(reference.weightKg)} saved for ${formatNearDate(reference.date, today)}. Your targets follow your weight, so it’s worth a second look.`,
       confirmLabel: 'Yes, save it',
+      cancelLabel: 'Keep editing',
       isDestructive: false,
       onConfirm: () => saveAndClose(entry),
     });
@@ -98,13 +100,7 @@ export function WeighInSheet({ original, onClose }: WeighInSheetProps) {
       onClose();
       return;
     }
-    setConfirmation({
-      title: 'Close without saving?',
-      message: 'What you entered hasn’t been saved yet.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-      onConfirm: onClose,
-    });
+    setConfirmation({ ...DISCARD_QUESTION, onConfirm: onClose });
   }
 
   if (confirmation) {
@@ -114,7 +110,7 @@ export function WeighInSheet({ original, onClose }: WeighInSheetProps) {
     return (
       <Sheet
         title={title}
-        footer={<ConfirmButtons {...buttonProps} cancelLabel="Go back" onCancel={returnToForm} />}
+        footer={<ConfirmButtons {...buttonProps} onCancel={returnToForm} />}
         onClose={returnToForm}
       >
         <AppText color="secondaryText">{message}</AppText>

@@ -47,6 +47,7 @@ export const scenes: Scene[] = [
   createScene('today-repeat', 'week-upcoming', createButtonStep('Repeat last week')),
 
   createScene('plan', 'week-active', openWeek, createDayStep('Monday')),
+  createScene('plan-end', 'week-active', openWeek, createScrollStep('Repeat this week')),
   createScene('plan-empty', 'onboarded', openWeek),
   createScene('plan-ended', 'week-ended', openWeek),
   createScene('plan-locked', 'week-active', openWeek, createDayStep('Friday')),

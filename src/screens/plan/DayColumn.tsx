@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
+import { ArtworkScene } from '../../components/Artwork';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
@@ -23,6 +24,7 @@ import { selectSchedule, selectWeekOptions } from '../../store/weekPlans/selecto
 
 const ACCESS_NOTES = {
   locked: { icon: 'lock-closed-outline', text: `Locked. ${LOCKED_REASON}` },
+  open: { icon: 'checkmark-circle-outline', text: 'Tick each meal once you’ve had it.' },
   upcoming: { icon: 'time-outline', text: 'You can tick these meals on the day.' },
 } as const;
 
@@ -64,17 +66,15 @@ function PlannedDay({ plan, dayIndex, date }: DayProps & { plan: WeekPlan; dayIn
         </Row>
       </Column>
       <DayMealList plan={plan} dayIndex={dayIndex} access={access} />
-      {access !== 'open' && (
-        <>
-          <Divider />
-          <Row style={styles.note}>
-            <Icon name={ACCESS_NOTES[access].icon} size={16} color="secondaryText" />
-            <AppText variant="caption" color="secondaryText" style={styles.noteText}>
-              {ACCESS_NOTES[access].text}
-            </AppText>
-          </Row>
-        </>
-      )}
+      <Column style={styles.footer}>
+        <Divider />
+        <Row style={styles.note}>
+          <Icon name={ACCESS_NOTES[access].icon} size={16} color="secondaryText" />
+          <AppText variant="caption" color="secondaryText" style={styles.noteText}>
+            {ACCESS_NOTES[access].text}
+          </AppText>
+        </Row>
+      </Column>
     </>
   );
 }
@@ -87,7 +87,8 @@ function SupersededDay({ date, onShowPlan }: DayProps & Pick<DayColumnProps, 'on
   return (
     <Column gap={SPACING.small} style={styles.supersededDay}>
       <DayHeading date={date} />
-      <AppText variant="small" color="secondaryText">
+      <ArtworkScene names={['spiral-calendar', 'sparkles', 'spaghetti']} height={104} />
+      <AppText variant="small" color="secondaryText" align="center">
         A newer plan covers this day.
       </AppText>
       {newerPlan && (
@@ -139,6 +140,7 @@ export const DayColumn = memo(DayColumnView, (previous, next) =>
 const styles = StyleSheet.create({
   column: { gap: 0, paddingBottom: SPACING.tiny },
   target: { marginRight: SPACING.betweenCards },
+  footer: { marginTop: 'auto' },
   note: { paddingVertical: 10 },
   noteText: { flex: 1 },
   supersededDay: { paddingBottom: 10 },

@@ -106,5 +106,5 @@ export function WeekSection({ plan, onShowPlan }: WeekSectionProps) {
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.screenMargin },
-  columns: { alignItems: 'flex-start', gap: COLUMN_GAP, paddingHorizontal: SPACING.screenMargin },
+  columns: { gap: COLUMN_GAP, paddingHorizontal: SPACING.screenMargin },
 });

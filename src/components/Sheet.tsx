@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -34,6 +34,10 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The 1-point tolerance absorbs pixel rounding.
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 1;
   return (
     <Modal
       transparent
@@ -64,14 +68,23 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
+            >
               {children}
             </ScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
           {!!footer && (
-            <Row gap={10} align="stretch" style={styles.footer}>
+            <Row
+              gap={10}
+              align="stretch"
+              style={[styles.footer, isOverflowing && styles.dividedFooter]}
+            >
               <BarTextScope>{footer}</BarTextScope>
             </Row>
           )}
@@ -103,5 +116,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.screenMargin,
     paddingTop: SPACING.small,
     paddingBottom: SPACING.betweenCards,
+    borderTopWidth: 1,
+    borderTopColor: colors.screenBackground,
   },
+  dividedFooter: { borderTopColor: colors.cardBorder },
 }));

@@ -61,7 +61,7 @@ test.describe('the figures', () => {
   test('compare the weekly rate with the plan', async ({ page }) => {
     await openApp(page, { state: 'targets-raised' });
     await openTab(page, 'Progress');
-    await expect(getVisibleText(page, /a week · too slow\s+Plan: \+0\.23 kg/)).toBeVisible();
+    await expect(getVisibleText(page, /a week · too slow\s+Aim: \+0\.23 kg/)).toBeVisible();
   });
 
   test('show no percentage when no meal was planned', async ({ page }) => {

@@ -22,6 +22,10 @@ const MANY_ERRORS_REPLY = buildReply(week => {
   week.shopping.forEach(item => Object.assign(item, { price: 900 }));
 });
 const LIGHT_DAY_REPLY = buildReply(week => week.days[4]!.meals.pop());
+const MANY_MEALS_REPLY = buildReply(({ days }) => {
+  days[1]!.meals.push(days[0]!.meals[1]!);
+  days[2]!.meals.push(...days[1]!.meals.slice(0, 4));
+});
 const DOUBTFUL_REPLY = buildReply(week => {
   week.weekStart = '2025-01-13';
   week.days[1]!.meals.splice(1, 1);
@@ -84,6 +88,10 @@ export const scenes: Scene[] = [
   definePasteScene('preview-notices', async page => {
     await validateReply(page, DOUBTFUL_REPLY);
     await showDay(page, /^Monday/);
+  }),
+  definePasteScene('preview-many-meals', async page => {
+    await validateReply(page, MANY_MEALS_REPLY);
+    await showDay(page, /^Thursday/);
   }),
   definePasteScene('preview-replace', async page => {
     await importReply(page, buildReply());

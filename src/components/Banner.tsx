@@ -31,7 +31,7 @@ export function Banner({ tone, title, message, icon, action }: BannerProps) {
       <Row gap={10} style={styles.content}>
         <Icon name={icon ?? TONE_ICONS[tone]} color={text} />
         <Column fill accessible aria-live="polite" role={tone === 'error' ? 'alert' : undefined}>
-          <AppText variant="smallLabel" color={text}>
+          <AppText variant="smallLabel" color={tone === 'neutral' ? 'primaryText' : text}>
             {title}
           </AppText>
           {!!message && (

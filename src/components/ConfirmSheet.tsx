@@ -4,8 +4,8 @@ import { Sheet } from './Sheet';
 
 /** The question that every form asks before it closes with unsaved changes. */
 export const DISCARD_QUESTION = {
-  title: 'Discard your changes?',
-  message: 'What you’ve changed here hasn’t been saved.',
+  title: 'Discard changes?',
+  message: 'Your changes haven’t been saved.',
   confirmLabel: 'Discard',
   cancelLabel: 'Keep editing',
   isDestructive: true,

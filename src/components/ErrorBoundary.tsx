@@ -33,7 +33,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
             images={['cooking', 'fire', 'droplet']}
             tint="dinnerTint"
             title="Something went wrong"
-            message="Your data is still on this phone. Go back to the start and try again."
+            message="Your data is still on this phone. Trying again takes you back to the start."
           >
             <Button label="Try again" onPress={this.handleRetry} />
           </EmptyState>

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/layout';
 import { AppText } from './AppText';
 import { ArtworkTile } from './Artwork';
@@ -25,7 +26,12 @@ export function NoticeCard({ image, title, message, children }: NoticeCardProps)
           </AppText>
         </Column>
       </Row>
-      {!!children && <Row wrap>{children}</Row>}
+      {!!children && <Row style={styles.actions}>{children}</Row>}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The primary action is last, so it is on the right in one row and on top in two.
+  actions: { flexWrap: 'wrap-reverse' },
+});

@@ -16,7 +16,7 @@ function getContent(filters: BrowserFilters): ComponentProps<typeof EmptyState> 
       images: ['red-heart', 'pancakes', 'burrito'],
       tint: 'dinnerTint',
       title: 'No favourites yet',
-      message: 'Meals that you give a heart are kept here.',
+      message: 'Tap a meal’s heart to keep it here.',
     };
   }
   if (hasOneFilter && isPickedOnly) {
@@ -45,7 +45,7 @@ function getContent(filters: BrowserFilters): ComponentProps<typeof EmptyState> 
     tint: 'breakfastTint',
     title: query === '' ? 'No meals match' : `No meals match “${query}”`,
     message:
-      filterCount > 0 ? 'Try taking off a filter.' : 'Check the spelling, or try one ingredient.',
+      filterCount > 0 ? 'Try removing a filter.' : 'Check the spelling, or try one ingredient.',
   };
 }
 

@@ -47,7 +47,7 @@ export const EXPORT_PROBLEMS: Partial<Record<ExportResult, Message & { tone: Ton
   writeFailed: {
     tone: 'error',
     title: 'Could not export',
-    message: 'Nothing was shared. Free up some space on this phone and try again.',
+    message: 'No backup was saved. Free up some space on this phone and try again.',
   },
   offerFailed: {
     tone: 'error',

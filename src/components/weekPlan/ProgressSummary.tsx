@@ -15,6 +15,8 @@ interface ProgressSummaryProps {
   figure: string;
   /** Follows `figure` in smaller type. */
   suffix: string;
+  /** Replaces `suffix` when the figure has a line of its own. */
+  stackedSuffix?: string;
   status: string;
   progress: { label: string; value: number; maximum: number };
   children?: ReactNode;
@@ -22,7 +24,7 @@ interface ProgressSummaryProps {
 
 /** The dark card of Today, Shopping and Prep: a figure, its status and a progress bar. */
 export function ProgressSummary(props: ProgressSummaryProps) {
-  const { figure, suffix, status, progress, children } = props;
+  const { figure, suffix, stackedSuffix = suffix, status, progress, children } = props;
   const [width, handleLayout] = useLayoutWidth();
   const fontScale = useWindowDimensions().fontScale;
   const isNarrow = width > 0 && width < ONE_LINE_WIDTH * fontScale;
@@ -36,7 +38,7 @@ export function ProgressSummary(props: ProgressSummaryProps) {
             {figure}
           </AppText>
           <AppText variant="small" color="summarySecondaryText" style={styles.suffix}>
-            {suffix}
+            {isStacked ? stackedSuffix : suffix}
           </AppText>
           <AppText variant="smallLabel" color="kcal">
             {status}

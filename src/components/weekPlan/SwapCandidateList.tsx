@@ -11,10 +11,10 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectAllMeals, selectFavouriteIds } from '../../store/meals/selectors';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
-import { Button } from '../Button';
 import { Divider } from '../Card';
-import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
+import { NoMealResults } from '../meals/NoMealResults';
+import { DEFAULT_BROWSER_FILTERS } from '../meals/useMealResults';
 import { Column } from '../Stack';
 import { TextField } from '../TextField';
 import { PortionRow } from './PortionRow';
@@ -73,7 +73,7 @@ export function SwapCandidateList(props: SwapCandidateListProps) {
         <TextField
           isLabelHidden
           label="Search for a swap"
-          placeholder="Meal or ingredient"
+          placeholder="Search meals or ingredients"
           value={query}
           onChangeText={onChangeQuery}
           autoCorrect={false}
@@ -94,13 +94,10 @@ export function SwapCandidateList(props: SwapCandidateListProps) {
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          <EmptyState
-            images={['magnifying-glass-tilted-left']}
-            title="No meals match"
-            message="Try another name or ingredient."
-          >
-            <Button variant="secondary" label="Clear search" onPress={() => onChangeQuery('')} />
-          </EmptyState>
+          <NoMealResults
+            filters={{ ...DEFAULT_BROWSER_FILTERS, query }}
+            onClear={() => onChangeQuery('')}
+          />
         }
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -20,7 +20,7 @@ export function MealsScreen() {
 
   const header = (
     <TabHeader
-      overline={formatCount(mealCount, 'recipe')}
+      overline={formatCount(mealCount, 'meal')}
       title="Meals"
       trailing={
         <Button

@@ -114,7 +114,7 @@ export const QUESTION_STEPS: readonly QuestionStep[] = [
   },
   {
     title: 'How often can you lift?',
-    subtitle: 'You’ll get a year-long program to match.',
+    subtitle: 'This sets your 52-week programme.',
     fields: ['trainingDays', 'trainingWeekdays'],
     Question: TrainingQuestion,
   },

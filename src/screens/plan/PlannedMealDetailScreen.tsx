@@ -93,7 +93,10 @@ function PlannedMealDetail({ plan, meal }: { plan: WeekPlan; meal: ResolvedMeal 
   );
 }
 
-export function PlannedMealDetailScreen({ route }: RootScreenProps<'PlannedMealDetail'>) {
+export function PlannedMealDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PlannedMealDetail'>) {
   const plan = useAppSelector(state => selectWeekPlan(state, route.params.weekPlanId));
   const meal = useAppSelector(state => selectPlannedMeal(state, route.params));
   if (plan && meal) {
@@ -103,10 +106,12 @@ export function PlannedMealDetailScreen({ route }: RootScreenProps<'PlannedMealD
   return (
     <Screen header={<StackHeader title="Meal" />}>
       <EmptyState
-        images={['tear-off-calendar']}
+        images={['tear-off-calendar', 'spaghetti', 'banana']}
         title="That week is over"
         message="Go back to see what’s on your plan now."
-      />
+      >
+        <Button label="Go back" onPress={() => navigation.goBack()} />
+      </EmptyState>
     </Screen>
   );
 }

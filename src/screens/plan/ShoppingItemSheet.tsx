@@ -85,7 +85,14 @@ export function ShoppingItemSheet({ weekPlanId, item, onClose }: ShoppingItemShe
 
   const footer = (
     <>
-      {item && <Button variant="danger" label="Remove" onPress={() => removeItem(item)} />}
+      {item && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label="Remove"
+          onPress={() => removeItem(item)}
+        />
+      )}
       <Button fill label={item ? 'Save' : 'Add to list'} onPress={saveItem} />
     </>
   );

@@ -18,18 +18,18 @@ function WeeklyRateTile() {
   const rate = useAppSelector(selectWeeklyRate);
   const phase = useAppSelector(selectCurrentPhase);
   const weightKg = useAppSelector(selectCurrentWeightKg);
-  const plan =
+  const aim =
     phase.type === 'maintain'
-      ? 'Plan: hold steady'
-      : `Plan: ${formatSignedNumber(calculatePlannedWeeklyKg(phase, weightKg), 2)} kg`;
+      ? 'Aim: hold steady'
+      : `Aim: ${formatSignedNumber(calculatePlannedWeeklyKg(phase, weightKg), 2)} kg`;
   if (!rate) {
-    return <StatTile value="No rate yet" caption={`Weigh in for a week\n${plan}`} />;
+    return <StatTile value="No rate yet" caption={`Weigh in for a week\n${aim}`} />;
   }
   const pace = rate.pace ? ` · ${PACE_LABELS[rate.pace]}` : ' so far';
   return (
     <StatTile
       value={`${formatSignedNumber(rate.weeklyKg, 2)} kg`}
-      caption={`a week${pace}\n${plan}`}
+      caption={`a week${pace}\n${aim}`}
     />
   );
 }
@@ -37,7 +37,7 @@ function WeeklyRateTile() {
 function AdherenceTile() {
   const adherence = useAppSelector(selectAdherence);
   return adherence === null ? (
-    <StatTile value="No meals yet" caption="Meals you tick off are counted here" />
+    <StatTile value="No meals yet" caption="Meals you tick are counted here" />
   ) : (
     <StatTile value={`${toWholePercent(adherence)}%`} caption={'of meals eaten\nLast 7 days'} />
   );

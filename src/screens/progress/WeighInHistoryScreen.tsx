@@ -55,9 +55,7 @@ export function WeighInHistoryScreen() {
     <Screen
       isScrollable={false}
       header={<StackHeader title="Weigh-ins" />}
-      footer={
-        <Button fill icon="add" label="Add a weigh-in" onPress={() => setSheetSubject('new')} />
-      }
+      footer={<Button fill icon="add" label="Weigh in" onPress={() => setSheetSubject('new')} />}
     >
       <MonthlyList
         items={newestFirst}

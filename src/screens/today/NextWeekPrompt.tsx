@@ -21,8 +21,8 @@ export function NextWeekPrompt() {
       title={`Your plan ends ${endDate === today ? 'today' : 'tomorrow'}`}
       message="Plan the next week now, so there’s time to shop and prep."
     >
-      <Button compact fill label="Build next week" onPress={() => navigation.navigate('Wizard')} />
       <RepeatWeekButton compact source={plan} />
+      <Button compact fill label="Build next week" onPress={() => navigation.navigate('Wizard')} />
     </NoticeCard>
   );
 }

@@ -20,6 +20,7 @@ export function TodaySummary() {
     <ProgressSummary
       figure={formatNumber(eatenKcal)}
       suffix={`/ ${formatKcal(targets.kcal)}`}
+      stackedSuffix={`of ${formatKcal(targets.kcal)}`}
       status={formatRemainingKcal(targets.kcal - eatenKcal)}
       progress={{ label: 'Calories', value: eatenKcal, maximum: targets.kcal }}
     >

@@ -32,7 +32,7 @@ export function ProgramSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet
-      title="Your program"
+      title="Your programme"
       onClose={onClose}
       footer={
         <Button fill label={`${action} ${PROGRAMS[selectedDays].name}`} onPress={saveProgram} />

@@ -68,7 +68,8 @@ export function SessionDetailScreen({ route, navigation }: RootScreenProps<'Sess
   return (
     <Screen header={<StackHeader title={log.name} trailing={<Badge label={week} />} />}>
       <AppText variant="label" color="secondaryText">
-        {formatDate(log.date, 'weekday')}, {formatDate(log.date, 'dayMonthYear')}
+        {formatDate(log.date, 'weekday')}, {formatDate(log.date, 'day')}{' '}
+        {formatDate(log.date, 'monthYear')}
       </AppText>
       {hasDoneSets(log) && <SessionStats session={log} />}
       <Banner

@@ -76,7 +76,7 @@ export function PromptStep() {
         <ListRow
           leading={<ArtworkTile name="inbox-tray" size={44} />}
           title="Copy the whole reply"
-          subtitle="We keep your place until you are back."
+          subtitle="We keep your place until you’re back."
         />
       </ListCard>
       <SummaryCard>

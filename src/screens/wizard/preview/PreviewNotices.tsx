@@ -17,7 +17,7 @@ export function PreviewNotices({ notices }: { notices: string[] }) {
       <Row>
         <Icon name="information-circle" color="brand" />
         <AppText role="heading" variant="label" style={styles.text}>
-          Changed on the way in
+          Good to know
         </AppText>
       </Row>
       {visibleNotices.map(notice => (

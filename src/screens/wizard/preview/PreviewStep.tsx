@@ -120,8 +120,9 @@ function ValidReplyPreview({ reply }: { reply: AcceptedReply }) {
       </ListCard>
       {isConfirming && (
         <ConfirmSheet
+          isDestructive
           title={isSameWeek ? 'Replace this week?' : 'Replace the days that overlap?'}
-          message={`You already have meals planned for ${conflictingRanges}. The new week takes over the days it covers. Meals you have ticked stay, and so do shopping items you added and still need.`}
+          message={`You already have meals planned for ${conflictingRanges}. The new week takes over the days it covers. Meals you’ve ticked stay, and so do shopping items you added and still need.`}
           confirmLabel="Replace"
           onConfirm={finishImport}
           onCancel={() => setIsConfirming(false)}

@@ -120,7 +120,7 @@ function ShoppingWarning({ preview }: WarningProps) {
       title={
         isListCompleted
           ? `Added ${ingredientCount} to the shopping list`
-          : `The shopping list seems to miss ${ingredientCount}`
+          : `The shopping list may be missing ${ingredientCount}`
       }
       message={formatNames(uncoveredIngredients)}
       action={{

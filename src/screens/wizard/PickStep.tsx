@@ -93,7 +93,7 @@ export function PickStep() {
 
   const footer = (
     <>
-      <Column fill accessible aria-live="polite">
+      <Column fill accessible justify="center" aria-live="polite">
         <AppText variant="label">{selectedMealIds.length} picked</AppText>
         <AppText variant="small" color="secondaryText">
           Choose {MINIMUM_SELECTION_SIZE} to {MAXIMUM_SELECTION_SIZE}

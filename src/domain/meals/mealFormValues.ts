@@ -2,6 +2,9 @@ import type { Macros } from '../common/macros';
 import { roundToDecimals } from '../common/numbers';
 import type { MealType } from './types';
 
+/** For the name of a meal or of an ingredient. */
+export const MAXIMUM_NAME_LENGTH = 200;
+
 export type MacroKey = keyof Macros;
 export type MacroInputs = Record<MacroKey, string>;
 

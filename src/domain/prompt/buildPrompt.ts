@@ -13,7 +13,7 @@ import { MAXIMUM_SELECTION_SIZE } from '../wizard/mealSelection';
 /** Every prompt is shorter than this many characters. */
 export const PROMPT_LENGTH_LIMIT = 12_000;
 
-export interface PromptInput {
+interface PromptInput {
   profile: Profile;
   age: number;
   weightKg: number;
@@ -24,7 +24,7 @@ export interface PromptInput {
   meals: readonly Recipe[];
 }
 
-export interface Prompt {
+interface Prompt {
   text: string;
   /** The meals at the end of the selection that did not fit. */
   droppedMeals: Recipe[];

@@ -7,12 +7,14 @@ import { TextField } from '../../components/TextField';
 import { useShowToast } from '../../components/Toast';
 import { SPACING } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
-import { isBlankIngredient, type IngredientInput } from '../../domain/meals/mealFormValues';
+import {
+  MAXIMUM_NAME_LENGTH,
+  isBlankIngredient,
+  type IngredientInput,
+} from '../../domain/meals/mealFormValues';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { IngredientSuggestions } from './IngredientSuggestions';
 import type { MealForm } from './useMealForm';
-
-const MAXIMUM_NAME_LENGTH = 200;
 
 const GRAMS_INPUT_WIDTH = 44;
 

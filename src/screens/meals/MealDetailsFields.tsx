@@ -2,10 +2,9 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Stack';
 import { NumberField, TextField } from '../../components/TextField';
 import { SPACING } from '../../constants/layout';
+import { MAXIMUM_NAME_LENGTH } from '../../domain/meals/mealFormValues';
 import { MealTypeField } from './MealTypeField';
 import type { MealForm } from './useMealForm';
-
-const MAXIMUM_NAME_LENGTH = 200;
 
 export function MealDetailsFields({ form }: { form: MealForm }) {
   const { values, errors, dispatch, registerInput } = form;

@@ -1,7 +1,7 @@
 import { Row } from '../../components/Stack';
 import { StatTile } from '../../components/StatTile';
 import { SPACING } from '../../constants/layout';
-import { formatSignedNumber } from '../../domain/common/formatNumber';
+import { formatSignedKg } from '../../domain/common/formatNumber';
 import { toWholePercent } from '../../domain/common/numbers';
 import { calculatePlannedWeeklyKg, type Pace } from '../../domain/targets/pace';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -21,17 +21,12 @@ function WeeklyRateTile() {
   const aim =
     phase.type === 'maintain'
       ? 'Aim: hold steady'
-      : `Aim: ${formatSignedNumber(calculatePlannedWeeklyKg(phase, weightKg), 2)} kg`;
+      : `Aim: ${formatSignedKg(calculatePlannedWeeklyKg(phase, weightKg))}`;
   if (!rate) {
     return <StatTile value="No rate yet" caption={`Weigh in for a week\n${aim}`} />;
   }
   const pace = rate.pace ? ` · ${PACE_LABELS[rate.pace]}` : ' so far';
-  return (
-    <StatTile
-      value={`${formatSignedNumber(rate.weeklyKg, 2)} kg`}
-      caption={`a week${pace}\n${aim}`}
-    />
-  );
+  return <StatTile value={formatSignedKg(rate.weeklyKg)} caption={`a week${pace}\n${aim}`} />;
 }
 
 function AdherenceTile() {

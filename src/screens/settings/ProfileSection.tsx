@@ -5,7 +5,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Row } from '../../components/Stack';
 import { StatTile } from '../../components/StatTile';
 import { calculateAge } from '../../domain/common/dates';
-import { formatNumber } from '../../domain/common/formatNumber';
+import { formatKg, formatNumber } from '../../domain/common/formatNumber';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectProfile } from '../../store/profile/profileSlice';
 import { selectToday } from '../../store/today/todaySlice';
@@ -37,11 +37,7 @@ export function ProfileSection() {
           value={`${formatNumber(profile.heightCm, 2)} cm`}
           caption="Height"
         />
-        <StatTile
-          image="bullseye"
-          value={`${formatNumber(profile.goalWeightKg, 2)} kg`}
-          caption="Goal weight"
-        />
+        <StatTile image="bullseye" value={formatKg(profile.goalWeightKg)} caption="Goal weight" />
         <StatTile image={activity.image} value={activity.label} caption="Activity" />
         <StatTile image="flexed-biceps" value={`${profile.trainingDays} days`} caption="Training" />
         <StatTile

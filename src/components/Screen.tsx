@@ -66,7 +66,7 @@ export function Screen({
           bottomOffset={(footer ? FOOTER_HEIGHT : 0) + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          contentContainerStyle={contentStyle}
+          contentContainerStyle={[contentStyle, !!footer && styles.contentAboveFooter]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -93,6 +93,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.screenMargin,
     paddingTop: SPACING.small,
   },
+  contentAboveFooter: { paddingBottom: SPACING.screenMargin },
   footer: {
     flexDirection: 'row',
     gap: 10,

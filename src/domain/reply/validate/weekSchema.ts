@@ -42,7 +42,7 @@ const mealsSchema = createListSchema({
   .min(MINIMUM_MEALS_PER_DAY, MEAL_COUNT_RULE)
   .max(MAXIMUM_MEALS_PER_DAY, MEAL_COUNT_RULE);
 
-function createWeekSchema(priceLimit: number): z.ZodType<ImportedWeek> {
+export function createWeekSchema(priceLimit: number): z.ZodType<ImportedWeek> {
   return z.object({
     weekStart: textSchema,
     days: createListSchema({ meals: mealsSchema }).length(
@@ -62,8 +62,9 @@ function createWeekSchema(priceLimit: number): z.ZodType<ImportedWeek> {
 
 const schemasByPriceLimit = new Map<number, z.ZodType<ImportedWeek>>();
 
+/** Compiled, which validates a valid week several times faster and reports the same issues. */
 export function getWeekSchema(priceLimit: number): z.ZodType<ImportedWeek> {
-  const schema = schemasByPriceLimit.get(priceLimit) ?? createWeekSchema(priceLimit);
+  const schema = schemasByPriceLimit.get(priceLimit) ?? z.compile(createWeekSchema(priceLimit));
   schemasByPriceLimit.set(priceLimit, schema);
   return schema;
 }
